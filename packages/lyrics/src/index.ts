@@ -1,1 +1,4 @@
 export * from "./model"
+export { detectLanguage } from "./language"
+export * from "./limits"
+export * from "./schema"

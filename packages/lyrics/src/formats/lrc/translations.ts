@@ -1,0 +1,120 @@
+import { KANA_PATTERN, KANJI_PATTERN } from "../../language"
+import type { LyricLine } from "../../model"
+import type { SourceLine } from "../result"
+
+export interface LrcSourceLine extends SourceLine {
+  hasVoiceMarker: boolean
+  /** Set by `SUNG_LINE_TAG`: the line is neither a translation nor romaji. */
+  isSung: boolean
+}
+
+/** Exported on the row above a line that would otherwise be imported as a translation. */
+export const SUNG_LINE_TAG = "[utaori:line]"
+
+type LineGroup = [LrcSourceLine, ...LrcSourceLine[]]
+
+const LATIN_WORD_PATTERN = /[a-zÀ-ɏ]+/g
+const ROMAJI_SYLLABLE_PATTERN =
+  /(?:t?ch|cch|s?sh|t?ts|dz|([bdfgjkprstz])\1?y?|[hmnv]y?|[wy])?[aiueoāīūēōâîûêô]|n|m(?=[bmp])/g
+const MIN_ROMAJI_LETTER_SHARE = 0.8
+const MIN_LAYOUT_VOTE_SHARE = 1 / 3
+
+function hasJapaneseScript(text: string): boolean {
+  return KANA_PATTERN.test(text) || KANJI_PATTERN.test(text)
+}
+
+/** Whether `text` is Japanese syllables in Latin letters, apart from words that `original` has. */
+function isRomajiOf(text: string, original: string): boolean {
+  if (hasJapaneseScript(text) || !hasJapaneseScript(original)) return false
+  const sharedWords = new Set(original.toLowerCase().match(LATIN_WORD_PATTERN))
+  const words = text.toLowerCase().match(LATIN_WORD_PATTERN) ?? []
+  const ownWords = words.filter((word) => !sharedWords.has(word))
+  const romajiWords = ownWords.filter((word) => word.replace(ROMAJI_SYLLABLE_PATTERN, "") === "")
+  return romajiWords.join("").length / ownWords.join("").length >= MIN_ROMAJI_LETTER_SHARE
+}
+
+/** Returns the index of the original among lines with one start time, or -1 without evidence. */
+export function findOriginalIndex(lines: readonly Pick<LyricLine, "text" | "words">[]): number {
+  const wordTimedLines = lines.filter((line) => line.words.length > 0)
+  const kanaLine = lines.find((line) => KANA_PATTERN.test(line.text))
+  const onlyWordTimedLine = wordTimedLines.length === 1 ? wordTimedLines[0] : undefined
+  const original = onlyWordTimedLine ?? kanaLine
+  if (original) return lines.indexOf(original)
+
+  const kanjiLine = lines.find((line) => KANJI_PATTERN.test(line.text))
+  const hasRomaji = kanjiLine && lines.some((line) => isRomajiOf(line.text, kanjiLine.text))
+  return hasRomaji ? lines.indexOf(kanjiLine) : -1
+}
+
+/** A line without a voice marker joins the latest group at its time, whatever that group's voice. */
+function groupByStartTime(sourceLines: readonly LrcSourceLine[]): LineGroup[] {
+  const groups: LineGroup[] = []
+  const groupByKey = new Map<string, LineGroup>()
+  for (const sourceLine of sourceLines) {
+    const { startMs, voice, isBackground } = sourceLine.line
+    const timeKey = `${startMs} ${isBackground}`
+    const voiceKey = `${timeKey} ${voice}`
+    const group = groupByKey.get(sourceLine.hasVoiceMarker || isBackground ? voiceKey : timeKey)
+    if (group && startMs !== null && !sourceLine.isSung) {
+      group.push(sourceLine)
+    } else {
+      const newGroup: LineGroup = [sourceLine]
+      groups.push(newGroup)
+      groupByKey.set(timeKey, newGroup).set(voiceKey, newGroup)
+    }
+  }
+  return groups
+}
+
+/** Returns the index at which the file usually has its originals, for groups without kana. */
+function findUsualOriginalIndex(groups: readonly LineGroup[]): number {
+  const votes = groups
+    .filter((group) => group.length > 1)
+    .map((group) => (group[0].isSung ? 0 : findOriginalIndex(group.map(({ line }) => line))))
+  const voteCounts = [0, 1, 2].map((index) => votes.filter((vote) => vote === index).length)
+  const maxVoteCount = Math.max(...voteCounts)
+  return maxVoteCount > votes.length * MIN_LAYOUT_VOTE_SHARE ? voteCounts.indexOf(maxVoteCount) : 0
+}
+
+function selectOriginal(group: LineGroup, usualIndex: number): LrcSourceLine {
+  if (group[0].isSung) return group[0]
+  const lines = group.map(({ line }) => line)
+  const candidate = group[findOriginalIndex(lines)]
+  // Kanji beside romaji is weak evidence: "I see" beside its Chinese translation looks the same.
+  const isCertain = candidate && (candidate.line.words[0] || KANA_PATTERN.test(candidate.line.text))
+  return (isCertain ? candidate : group[usualIndex]) ?? group[0]
+}
+
+function mergeGroup(group: LineGroup, usualIndex: number): SourceLine {
+  const original = selectOriginal(group, usualIndex)
+  const { line } = original
+  const otherTexts = new Set(group.map((member) => member.line.text))
+  otherTexts.delete(line.text)
+
+  const romaji = [...otherTexts].find((text) => isRomajiOf(text, line.text))
+  if (romaji !== undefined) {
+    line.romaji = romaji
+    otherTexts.delete(romaji)
+  }
+  if (otherTexts.size > 0) line.translation = [...otherTexts].join(" / ")
+  line.voice = group[0].line.voice
+  return original
+}
+
+function hasIncreasingStartTimes(sourceLines: readonly SourceLine[]): boolean {
+  let previousStartMs = -1
+  for (const { line } of sourceLines) {
+    if (line.startMs === null) continue
+    if (line.startMs <= previousStartMs) return false
+    previousStartMs = line.startMs
+  }
+  return true
+}
+
+/** Merges the lines of one voice and start time into an original with romaji and a translation. */
+export function mergeTranslations(sourceLines: LrcSourceLine[]): SourceLine[] {
+  if (hasIncreasingStartTimes(sourceLines)) return sourceLines
+  const groups = groupByStartTime(sourceLines)
+  const usualIndex = findUsualOriginalIndex(groups)
+  return groups.map((group) => (group.length === 1 ? group[0] : mergeGroup(group, usualIndex)))
+}
