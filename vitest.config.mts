@@ -9,6 +9,15 @@ export default defineConfig({
         extends: true,
         test: { name: "unit", include: ["{modules,packages,plugins,scripts,src}/**/*.test.ts"] },
       },
+      {
+        extends: true,
+        test: {
+          name: "native",
+          include: ["{modules,scripts}/**/*.native-test.ts"],
+          hookTimeout: 180_000,
+          testTimeout: 120_000,
+        },
+      },
     ],
   },
 })
