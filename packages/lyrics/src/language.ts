@@ -13,6 +13,10 @@ const MIN_JAPANESE_SHARE = 0.2
 const MIN_CHINESE_KANJI_COUNT = 40
 const MAX_CHINESE_KANA_SHARE = 0.1
 
+export function hasJapaneseScript(text: string): boolean {
+  return KANA_PATTERN.test(text) || KANJI_PATTERN.test(text)
+}
+
 /**
  * Returns "ja" when at least 20% of the characters, whitespace aside, are kana or kanji. Text with
  * 40 or more kanji, in which kana are under 10% of the kana and kanji, is "zh". Other text is "und".

@@ -12,6 +12,7 @@ import { assertLineCount, assertLineLength } from "./limit-checks"
 import { setMetadataField } from "./metadata"
 import { type LyricMetadata, LyricParseError, type ParsedLyrics, type SourceLine } from "./result"
 import { createVoiceAllocator } from "./voices"
+import { TRANSLATION_SEPARATOR } from "./words"
 
 const VOICE_STYLE_PATTERN = /^v([1-4])(?:_bg)?$/
 const BACKGROUND_STYLE_PATTERN = /^v[1-4]_bg$/
@@ -95,7 +96,7 @@ function readLine(entry: AlrcLine): LyricLine {
   if (words.length > 0 && wordText !== line.text && !alignWords(words, line.text)) {
     // The words are what is sung. A `tx` that says something else stays visible below them.
     if (!wordText.includes(line.text.trim())) {
-      line.translation = line.translation ? `${line.text} / ${line.translation}` : line.text
+      line.translation = [line.text, line.translation].filter(Boolean).join(TRANSLATION_SEPARATOR)
     }
     line.text = wordText
   }

@@ -8,3 +8,11 @@ export type {
   LyricWarning,
   LyricWarningCode,
 } from "./result"
+export { getExportFileName } from "./file-name"
+export { exportLrc, type LrcExportOptions } from "./lrc/export"
+export {
+  type MatchableLyricFile,
+  type MatchableTrack,
+  matchLyricFilesToTracks,
+} from "./match-tracks"
+export { parseSyltEntries, type SyltEntry } from "./sylt"

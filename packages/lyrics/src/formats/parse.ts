@@ -5,6 +5,7 @@ import { createParseResult, type LyricParseOptions } from "./create-result"
 import { assertFileSize } from "./limit-checks"
 import { parseLrc } from "./lrc/parse"
 import { LyricParseError, type LyricParseResult, type ParsedLyrics } from "./result"
+import { parseTtml } from "./ttml"
 
 /* oxlint-disable no-control-regex -- these patterns exist to find control characters */
 // Byte order marks also occur mid-file, where two files were concatenated.
@@ -14,7 +15,10 @@ const MAX_STRAY_RUN_COUNT = 2
 const MAX_STRAY_RUN_SHARE = 0.02
 
 const JSON_START_PATTERN = /^(?:\[\s*)?\{\s*(?:["}]|$)/
-const JSON_ROW_BEFORE_LRC_PATTERN = /^\{.*\}[^\S\r\n]*[\r\n]/
+// Some LRC files start with JSON rows. An ALRC file on one row has its "l" array in that row.
+const JSON_ROW_PATTERN = /^(?!.*"l"\s*:\s*\[)\{.*\}[^\S\r\n]*[\r\n]\s*[^\s",}]/
+const MARKUP_START_PATTERN = /^(?:<(?:\?xml|!doctype|html|(?:\w+:)?tt)(?:\W|$)|<!--|\{\\rtf|%PDF-)/i
+const TTML_ROOT_PATTERN = /<(?:\w+:)?tt(?:[\s/>]|$)/
 
 /** Removes padding and stray control characters, and rejects data that consists of them. */
 function cleanText(text: string): string {
@@ -30,10 +34,12 @@ function parseByContent(rawText: string): ParsedLyrics {
   const text = cleanText(rawText)
   const content = text.trim()
   if (content === "") throw new LyricParseError("empty_file", "file is empty")
-  if (JSON_START_PATTERN.test(content) && !JSON_ROW_BEFORE_LRC_PATTERN.test(content)) {
+  if (JSON_START_PATTERN.test(content) && !JSON_ROW_PATTERN.test(content)) {
     return parseAlrc(content)
   }
-  return parseLrc(text)
+  if (!MARKUP_START_PATTERN.test(content)) return parseLrc(text)
+  if (TTML_ROOT_PATTERN.test(content)) return parseTtml(content)
+  throw new LyricParseError("unsupported_format", "file is HTML, RTF, PDF or XML other than TTML")
 }
 
 /** Parses LRC, ALRC, TTML or plain text, detected by content. Invalid input never throws. */

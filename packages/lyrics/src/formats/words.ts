@@ -1,6 +1,8 @@
 import { KANA_PATTERN, KANJI_PATTERN } from "../language"
 import type { LyricWord } from "../model"
 
+export const TRANSLATION_SEPARATOR = " / "
+
 /**
  * Appends `text` to `words` and returns the new word, or undefined when `text` is blank. Leading
  * whitespace moves to the previous word, unless that word already ends with whitespace.

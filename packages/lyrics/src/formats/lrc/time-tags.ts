@@ -53,3 +53,29 @@ export function splitAtTimeTags(row: string): TaggedRow {
   if (previousTag) previousTag.text = row.slice(textIndex)
   return taggedRow
 }
+
+/** Gives each time tag in `text` full-width brackets, so that it is read as text. */
+export function escapeTimeTags(text: string): string {
+  return text.replace(TAG_CANDIDATE_PATTERN, (source) => {
+    const tag = parseTag(source)
+    if (!tag) return source
+    return tag.isSquare ? `［${source.slice(1, -1)}］` : `＜${source.slice(1, -1)}＞`
+  })
+}
+
+/** Rounds to the 10 ms resolution of a tag. */
+export function roundTime(timeMs: number): number {
+  return Math.round(timeMs / 10) * 10
+}
+
+function padToTwoDigits(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`
+}
+
+/** Returns `mm:ss.xx`. Rounding carries, so 59,996 ms is `01:00.00`. */
+export function formatTime(timeMs: number): string {
+  const roundedMs = roundTime(timeMs)
+  const minutes = padToTwoDigits(Math.floor(roundedMs / 60_000))
+  const seconds = padToTwoDigits(Math.floor(roundedMs / 1000) % 60)
+  return `${minutes}:${seconds}.${padToTwoDigits((roundedMs % 1000) / 10)}`
+}

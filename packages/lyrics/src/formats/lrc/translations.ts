@@ -1,6 +1,7 @@
-import { KANA_PATTERN, KANJI_PATTERN } from "../../language"
+import { hasJapaneseScript, KANA_PATTERN, KANJI_PATTERN } from "../../language"
 import type { LyricLine } from "../../model"
 import type { SourceLine } from "../result"
+import { TRANSLATION_SEPARATOR } from "../words"
 
 export interface LrcSourceLine extends SourceLine {
   hasVoiceMarker: boolean
@@ -18,10 +19,6 @@ const ROMAJI_SYLLABLE_PATTERN =
   /(?:t?ch|cch|s?sh|t?ts|dz|([bdfgjkprstz])\1?y?|[hmnv]y?|[wy])?[aiueoāīūēōâîûêô]|n|m(?=[bmp])/g
 const MIN_ROMAJI_LETTER_SHARE = 0.8
 const MIN_LAYOUT_VOTE_SHARE = 1 / 3
-
-function hasJapaneseScript(text: string): boolean {
-  return KANA_PATTERN.test(text) || KANJI_PATTERN.test(text)
-}
 
 /** Whether `text` is Japanese syllables in Latin letters, apart from words that `original` has. */
 function isRomajiOf(text: string, original: string): boolean {
@@ -96,7 +93,7 @@ function mergeGroup(group: LineGroup, usualIndex: number): SourceLine {
     line.romaji = romaji
     otherTexts.delete(romaji)
   }
-  if (otherTexts.size > 0) line.translation = [...otherTexts].join(" / ")
+  if (otherTexts.size > 0) line.translation = [...otherTexts].join(TRANSLATION_SEPARATOR)
   line.voice = group[0].line.voice
   return original
 }
