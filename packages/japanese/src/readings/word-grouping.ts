@@ -1,0 +1,82 @@
+import type { LexiconEntry } from "../assets/lexicon-format"
+import { getScript } from "../text/script"
+import type { Morpheme } from "./morpheme"
+
+// These sets mirror the deinflection rules, so that the dictionary can explain a whole word.
+const INFLECTING_AUXILIARIES = new Set("ない たい た ます う ぬ ん まい".split(" "))
+const INFLECTING_PARTICLES = new Set("て で ば たり だり ながら つつ ちゃ じゃ たって".split(" "))
+const VERBS_AFTER_STEM = new Set(
+  "れる られる せる させる す さす がる すぎる 過ぎる なさる てる でる てく でく とく どく ちゃう じゃう ちまう じまう".split(
+    " "
+  )
+)
+const VERBS_AFTER_TE_FORM = new Set("いる る いく ゆく く 行く いける しまう おく".split(" "))
+const NON_INITIAL_CHARACTERS = "ーぁぃぅぇぉゃゅょァィゥェォャュョ々"
+
+function isConjugating({ partOfSpeech }: LexiconEntry): boolean {
+  return partOfSpeech === "verb" || partOfSpeech === "adjective" || partOfSpeech === "auxiliary"
+}
+
+function continuesInflection(previous: Morpheme, { entry, reading }: Morpheme): boolean {
+  if (previous.entry.partOfSpeech === "particle") {
+    const isTeForm = previous.entry.isDependent && /^[てで]$/.test(previous.reading)
+    return isTeForm && entry.partOfSpeech === "verb" && VERBS_AFTER_TE_FORM.has(entry.lemma)
+  }
+  if (!isConjugating(previous.entry)) return false
+  switch (entry.partOfSpeech) {
+    case "auxiliary":
+      // The lexicon gives the past だ of 読んだ the lemma た, so the copula だ stays a word.
+      return INFLECTING_AUXILIARIES.has(entry.lemma)
+    case "particle":
+      return entry.isDependent && INFLECTING_PARTICLES.has(reading)
+    case "verb":
+      return entry.isDependent && VERBS_AFTER_STEM.has(entry.lemma)
+    case "adjective":
+      // The negative of an adjective: 高くない.
+      return (
+        entry.lemma === "ない" &&
+        previous.entry.partOfSpeech !== "verb" &&
+        previous.reading.endsWith("く")
+      )
+    case "suffix":
+      // 優しさ and 泣きそう.
+      return entry.lemma === "さ" || entry.lemma === "そう"
+    default:
+      return false
+  }
+}
+
+/** A long vowel mark, a small kana or a lone っ cannot start a word: ねぇ, だよー, あっ. */
+function continuesSyllable(text: string, previous: Morpheme, morpheme: Morpheme): boolean {
+  if (previous.reading === "") return false
+  // A mimetic adverb includes its と: ギュッと.
+  if (morpheme.reading === "と") return previous.reading.endsWith("っ")
+  return (
+    morpheme.reading === "っ" || NON_INITIAL_CHARACTERS.includes(text.charAt(morpheme.startOffset))
+  )
+}
+
+/** Short katakana words match by accident inside others: ガンバレ is not ガン and バレ. */
+function continuesKatakana(text: string, previous: Morpheme, morpheme: Morpheme): boolean {
+  const offsets = [previous.startOffset, previous.endOffset - 1, morpheme.startOffset]
+  return (
+    Math.min(previous.reading.length, morpheme.reading.length) <= 2 &&
+    offsets.every((offset) => getScript(text, offset) === "katakana")
+  )
+}
+
+/** Groups morphemes into the words that a learner looks up: 帰れ and ない become 帰れない. */
+export function groupMorphemes(text: string, morphemes: readonly Morpheme[]): Morpheme[][] {
+  const groups: Morpheme[][] = []
+  morphemes.forEach((morpheme, index) => {
+    const previous = morphemes[index - 1]
+    const isContinuation =
+      previous &&
+      (continuesInflection(previous, morpheme) ||
+        continuesSyllable(text, previous, morpheme) ||
+        continuesKatakana(text, previous, morpheme))
+    if (isContinuation) groups.at(-1)!.push(morpheme)
+    else groups.push([morpheme])
+  })
+  return groups
+}
