@@ -5,6 +5,7 @@ import { registerAccountRoutes } from "./auth/account-routes"
 import { requireSession } from "./auth/sessions"
 import { registerSignInRoutes } from "./auth/sign-in-routes"
 import type { AppConfig } from "./config"
+import { registerConnectionDraining } from "./http/connection-draining"
 import { ApiError, sendError } from "./http/errors"
 import { logSerializers } from "./http/logging"
 import { createRateLimitOptions } from "./http/rate-limit"
@@ -23,6 +24,7 @@ export async function createApp(config: AppConfig, store: Store): Promise<Fastif
     requestTimeout: REQUEST_TIMEOUT_MS,
     // A HEAD request from a link preview must not consume a single-use sign-in state.
     exposeHeadRoutes: false,
+    return503OnClosing: false,
     frameworkErrors: sendError,
   })
 
@@ -34,9 +36,10 @@ export async function createApp(config: AppConfig, store: Store): Promise<Fastif
   app.addHook("onRequest", async (_request, reply) => {
     reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" })
   })
+  registerConnectionDraining(app)
   await app.register(fastifyRateLimit, createRateLimitOptions(config, store))
 
-  app.get("/health", { config: { rateLimit: false }, logLevel: "warn" }, async () => {
+  app.get("/health", { config: { rateLimit: false } }, async () => {
     await store.checkConnection().catch((cause: unknown) => {
       throw new ApiError("unavailable", "The database is unreachable", { cause })
     })
