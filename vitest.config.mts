@@ -18,6 +18,16 @@ export default defineConfig({
           testTimeout: 120_000,
         },
       },
+      {
+        extends: true,
+        test: {
+          name: "server",
+          include: ["{server,dev/api}/**/*.test.ts"],
+          globalSetup: "server/src/__tests__/support/check-postgres.ts",
+          hookTimeout: 60_000,
+          testTimeout: 60_000,
+        },
+      },
     ],
   },
 })

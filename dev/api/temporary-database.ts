@@ -9,6 +9,11 @@ export interface TemporaryDatabase {
   drop: () => Promise<void>
 }
 
+interface DatabaseLocale {
+  encoding?: "UTF8" | "LATIN1"
+  ctype?: "C" | "C.UTF-8"
+}
+
 async function executeStatement(databaseUrl: string, statement: string): Promise<void> {
   const client = new pg.Client({
     connectionString: databaseUrl,
@@ -29,15 +34,16 @@ async function executeStatement(databaseUrl: string, statement: string): Promise
 }
 
 /** Creates an empty database on the PostgreSQL server that `DATABASE_URL` names. */
-export async function createTemporaryDatabase(
-  encoding: "UTF8" | "LATIN1" = "UTF8"
-): Promise<TemporaryDatabase> {
+export async function createTemporaryDatabase({
+  encoding = "UTF8",
+  ctype = "C",
+}: DatabaseLocale = {}): Promise<TemporaryDatabase> {
   const serverUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL
   const name = `utaori_temporary_${randomBytes(8).toString("hex")}`
   // template0 and the C locale allow any encoding, whatever the defaults of the cluster are.
   await executeStatement(
     serverUrl,
-    `create database ${name} template template0 encoding '${encoding}' lc_collate 'C' lc_ctype 'C'`
+    `create database ${name} template template0 encoding '${encoding}' lc_collate 'C' lc_ctype '${ctype}'`
   )
   const url = new URL(serverUrl)
   url.pathname = `/${name}`
