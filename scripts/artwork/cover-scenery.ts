@@ -1,6 +1,7 @@
 import { createRandom } from "./random"
 
 export const HORIZON_Y = 770
+const GALAXY_TRANSFORM = "translate(400 210) rotate(-38)"
 const MOON = { x: 640, y: 372, radius: 196 }
 
 export function repeatShape(count: number, drawShape: (index: number) => string): string {
@@ -18,7 +19,7 @@ export function drawSky(): string {
   const fieldStars = repeatShape(
     420,
     () =>
-      `<circle cx="${random() * 1024}" cy="${random() ** 1.4 * 700}" r="${0.5 + random() ** 4 * 1.9}" opacity="${0.35 + random() * 0.65}"/>`
+      `<circle cx="${random() * 1024}" cy="${random() ** 1.4 * 600}" r="${0.5 + random() ** 4 * 1.9}" opacity="${0.35 + random() * 0.65}"/>`
   )
   const galaxyStars = repeatShape(
     1500,
@@ -26,16 +27,17 @@ export function drawSky(): string {
       `<circle cx="${random() * 1200 - 600}" cy="${(random() + random() + random() - 1.5) * 120}" r="${0.4 + random() ** 3}" opacity="${0.2 + random() * 0.7}"/>`
   )
   return `<rect width="1024" height="${HORIZON_Y}" fill="url(#sky)"/>
-    <g transform="translate(400 210) rotate(-38)">
+    <g transform="${GALAXY_TRANSFORM}">
       <g filter="url(#nebula)">
         <ellipse rx="640" ry="110" fill="#2f5bff" opacity=".55"/>
         <ellipse cx="60" rx="420" ry="46" fill="#5ad1ff" opacity=".5"/>
         <ellipse cx="-300" cy="20" rx="260" ry="56" fill="#d65cff" opacity=".5"/>
       </g>
-      <g fill="#e4f1ff">${galaxyStars}</g>
     </g>
-    <g fill="#fff">${fieldStars}</g>
-    ${drawSparkle(318, 128, 20)}${drawSparkle(742, 84, 13)}${drawSparkle(936, 468, 16)}${drawSparkle(286, 402, 11)}`
+    <g clip-path="url(#outside-lettering)" fill="#fff">
+      <g transform="${GALAXY_TRANSFORM}" fill="#e4f1ff">${galaxyStars}</g>${fieldStars}
+    </g>
+    ${drawSparkle(318, 128, 20)}${drawSparkle(560, 96, 12)}${drawSparkle(936, 468, 16)}${drawSparkle(286, 402, 11)}`
 }
 
 export function drawMoon(): string {
@@ -51,14 +53,14 @@ export function drawMoon(): string {
 /** Draws a cumulus layer that is `edgeHeight` high at the canvas edges and flat below the moon. */
 export function drawCloudLayer(seed: number, edgeHeight: number, gradientId: string): string {
   const random = createRandom(seed)
-  const circles = repeatShape(420, () => {
+  const circles = repeatShape(900, () => {
     const x = random() * 1120 - 48
     const height =
       edgeHeight *
       Math.min(1, Math.abs(x - 590) / 480) ** 1.7 *
-      (0.85 + 0.15 * Math.sin(x / 31 + seed))
+      (0.9 + 0.1 * Math.sin(x / 44 + seed))
     const altitude = random()
-    const radius = 5 + height * (0.08 + random() * 0.13) * (1.7 - altitude)
+    const radius = 5 + height * (0.08 + random() * 0.11) * (1.55 - altitude)
     return `<circle cx="${x}" cy="${HORIZON_Y - height * altitude}" r="${radius}"/>`
   })
   return `<g fill="url(#${gradientId})">${circles}</g>`
@@ -70,7 +72,7 @@ export function drawSea(): string {
     const depth = random() ** 1.7
     const x = centerX + (random() + random() - 1) * spread * (0.75 + depth * 0.6)
     return `<ellipse cx="${x}" cy="${HORIZON_Y + 3 + depth * 250}" rx="${(8 + random() * 34) * (0.6 + depth)}"
-      ry="${0.6 + depth * 1.7}" fill="${color}" opacity="${(0.3 + random() * 0.6) * (1 - depth * 0.65)}"/>`
+      ry="${0.6 + depth * 1.7}" fill="${color}" opacity="${(0.3 + random() * 0.6) * (1 - depth * 0.85)}"/>`
   }
   return `<rect y="${HORIZON_Y}" width="1024" height="${1024 - HORIZON_Y}" fill="url(#sea)"/>
     <ellipse cx="${MOON.x}" cy="${HORIZON_Y + 20}" rx="330" ry="110" fill="url(#halo)" opacity=".7"/>

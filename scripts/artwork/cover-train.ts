@@ -37,13 +37,13 @@ function drawLocomotive(): string {
       r="${5 + Math.sqrt(index) * (0.9 + random() * 1.3)}" opacity="${0.75 * (1 - index / 90) ** 2}"/>`
   )
   return `<g fill="#fff">${steam}</g>
-    <path d="M72-50 330-120V10L72-42z" fill="url(#headlight)" filter="url(#blur)"/>
+    <path d="M72-50 400-118V14L72-42z" fill="url(#headlight)" filter="url(#blur)"/>
     <path d="M-68-14v-54h-6q2-8 14-8h32q10 0 12 8h-6v12H58q14 2 14 18 0 12-6 16L86-3H60v-11z"/>
     <path d="M41-54l-1-16-5-8v-5h24v5l-5 8-1 16zM6-54v-6q10-16 20 0v6zM-12-54v-12h5v12z"/>
     ${[-46, -12, 22].map((x) => drawWheel(x, 15)).join("")}${drawWheel(50, 8)}
     <g fill="${WINDOW_COLOR}"><rect x="-58" y="-63" width="25" height="21" rx="3"/>
       <path d="M-46-16H22v2h-68zM-2-56h1.4v24H-2zM32-56h1.4v24H32z"/></g>
-    ${drawSparkle(74, -46, 24)}`
+    ${drawSparkle(76, -46, 13)}`
 }
 
 export function drawTrain(): string {

@@ -4,19 +4,19 @@
  */
 
 const BRAND_BLUE = "#2563eb"
-const STROKE_WIDTH = 64
+const STROKE_WIDTH = 70
 const CROSSING_GAP = 18
-const STEM_XS = [-92, 132] as const
-const BEAM_YS = [-170, -42] as const
+const STEM_XS = [-96, 118] as const
+const BEAM_YS = [-176, -32] as const
 
 function drawStem(x: number): string {
   const headRadius = 88
-  return `<path d="M${x} -262V196" stroke="#fff" stroke-width="${STROKE_WIDTH}" stroke-linecap="round"/>
-    <ellipse cx="${x + STROKE_WIDTH / 2 - headRadius}" cy="204" rx="${headRadius}" ry="74" fill="#fff"/>`
+  return `<path d="M${x} -266V216" stroke="#fff" stroke-width="${STROKE_WIDTH}" stroke-linecap="round"/>
+    <ellipse cx="${x + STROKE_WIDTH / 2 - headRadius}" cy="216" rx="${headRadius}" ry="76" fill="#fff"/>`
 }
 
 function drawBeam(y: number): string {
-  return `<path d="M${STEM_XS[0] - 96} ${y}H${STEM_XS[1] + 96}" stroke="#fff" stroke-width="${STROKE_WIDTH}" stroke-linecap="round"/>`
+  return `<path d="M${STEM_XS[0] - 92} ${y}H${STEM_XS[1] + 92}" stroke="#fff" stroke-width="${STROKE_WIDTH}" stroke-linecap="round"/>`
 }
 
 /** Masks the lower stroke on both sides of the upper stroke. */

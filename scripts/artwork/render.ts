@@ -5,10 +5,10 @@ import { drawCover } from "./cover"
 import { drawMark } from "./mark"
 
 // Android's safe zone is a centered circle whose diameter is 66/108 of the canvas.
-const ANDROID_ICON = { scale: 0.72, isOpaque: false }
+const ANDROID_ICON = { scale: 0.68, isOpaque: false }
 
 const ICONS = {
-  "icon.png": { scale: 1.08, isOpaque: true },
+  "icon.png": { scale: 1.04, isOpaque: true },
   "adaptive-icon.png": ANDROID_ICON,
   "monochrome-icon.png": ANDROID_ICON,
   "splash-icon.png": { scale: 1.2, isOpaque: false },

@@ -20,12 +20,12 @@ const FINAL_CHORD_EIGHTHS = 10
 const RHYTHM_START_BAR_INDEX = 6
 
 const VELOCITIES: Record<SectionKind, number> = {
-  intro: 66,
-  verse: 64,
-  preChorus: 70,
+  intro: 76,
+  verse: 72,
+  preChorus: 73,
   chorus: 80,
   interlude: 80,
-  outro: 70,
+  outro: 76,
 }
 
 const DRUM_KEYS = {

@@ -16,12 +16,12 @@ interface ChannelStrip {
 }
 
 const CHANNEL_STRIPS: Record<StemName, ChannelStrip> = {
-  lead: { loudnessLufs: -20, reverbLevel: 0.3, filters: "highpass=70" },
+  lead: { loudnessLufs: -19.3, reverbLevel: 0.34, filters: "highpass=70,treble=g=4:f=7500" },
   harmony: { loudnessLufs: -23.5, reverbLevel: 0.55, filters: "highpass=120" },
   double: { loudnessLufs: -29, reverbLevel: 0.55, filters: "highpass=120" },
   piano: { loudnessLufs: -26, reverbLevel: 0.35, filters: "highpass=70,treble=g=4" },
   guitar: {
-    loudnessLufs: -32,
+    loudnessLufs: -31,
     reverbLevel: 0.25,
     filters: "highpass=180,stereotools=balance_out=0.4",
   },
@@ -32,7 +32,7 @@ const CHANNEL_STRIPS: Record<StemName, ChannelStrip> = {
   },
   bass: { loudnessLufs: -29, reverbLevel: 0, filters: "highpass=35" },
   drums: { loudnessLufs: -28.5, reverbLevel: 0.12, filters: "treble=g=2" },
-  celesta: { loudnessLufs: -26, reverbLevel: 0.6, filters: "highpass=300" },
+  celesta: { loudnessLufs: -25, reverbLevel: 0.6, filters: "highpass=300" },
   flute: { loudnessLufs: -23, reverbLevel: 0.5, filters: "highpass=200" },
 }
 

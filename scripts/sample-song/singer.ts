@@ -22,16 +22,18 @@ export interface Singer {
 type SampleWriter = (sampleIndex: number, value: number) => void
 
 const UPPER_FORMANTS_HZ = [3450, 4300, 5500, 6500, 7500]
-const BANDWIDTHS_HZ = [105, 120, 170, 230, 340, 500, 700, 900]
+const BANDWIDTHS_HZ = [55, 70, 130, 200, 280, 380, 450, 500]
 const MAX_HARMONIC_HZ = 11_000
 
 /** Returns the magnitude response of cascaded resonators at `frequencyHz`. */
-function getTractGain(formantsHz: readonly number[], frequencyHz: number): number {
+function getTractGain(formantsHz: readonly number[], frequencyHz: number, f0Hz: number): number {
   // With one resonator per kHz up to Nyquist, the digital response includes a tube's higher poles.
   const radiansPerHz = Math.PI / (1000 * formantsHz.length)
   const omega = frequencyHz * radiansPerHz
   return formantsHz.reduce((gain, formantHz, index) => {
-    const radius = Math.exp((-BANDWIDTHS_HZ[index]! * radiansPerHz) / 2)
+    // Widely spaced harmonics need wider formants, or a single harmonic rings as a whistle.
+    const bandwidthHz = BANDWIDTHS_HZ[index]! + 0.2 * f0Hz
+    const radius = Math.exp((-bandwidthHz * radiansPerHz) / 2)
     const feedback = 2 * radius * Math.cos(formantHz * radiansPerHz)
     const real = (1 + radius ** 2) * Math.cos(omega) - feedback
     const imaginary = (1 - radius ** 2) * Math.sin(omega)
@@ -49,7 +51,9 @@ function getHarmonicAmplitudes(frame: Keyframe, f0Hz: number, singer: Singer): n
     const sourceGain =
       (index === 0 ? 1.3 : 1) / (index + 1) / Math.hypot(1, frequencyHz / singer.tiltHz)
     const dampingGain = Math.hypot(1, frequencyHz / 450) ** (-1.2 * frame.damping)
-    return sourceGain * dampingGain * getTractGain(formantsHz, frequencyHz / singer.formantScale)
+    return (
+      sourceGain * dampingGain * getTractGain(formantsHz, frequencyHz / singer.formantScale, f0Hz)
+    )
   })
   // Constant power prevents a level jump when a harmonic crosses a formant.
   const gain = (Math.SQRT2 * frame.voicing) / Math.hypot(...amplitudes)
