@@ -4,7 +4,7 @@ export const SAMPLE_RATE_HZ = 48_000
 export const SAMPLES_PER_MS = SAMPLE_RATE_HZ / 1000
 
 /** Returns a generator of white noise whose RMS level is 1. */
-export function createNoise(seed: number): () => number {
+function createNoise(seed: number): () => number {
   const random = createRandom(seed)
   return () => (random() - 0.5) * Math.sqrt(12)
 }

@@ -4,7 +4,7 @@ import type { Voice } from "@utaori/lyrics"
  * `notes` has one `pitch/length` entry per mora, with the length in eighth notes. A small っ shares
  * the note of the mora before it. `reading` is required when `text` contains kanji.
  */
-export type ScoreWord = readonly [text: string, notes: string, reading?: string]
+type ScoreWord = readonly [text: string, notes: string, reading?: string]
 
 export interface ScoreLine {
   barIndex: number
