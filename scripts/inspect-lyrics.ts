@@ -33,25 +33,29 @@ function formatReport({ format, document, warnings }: LyricParseResult & { ok: t
   return JSON.stringify({ format, timing, language, title, artist, album, lines, warnings })
 }
 
-const { values, positionals: paths } = parseArgs({
+async function printFiles(paths: string[], exportFormat: string | undefined): Promise<void> {
+  for (const path of paths) {
+    const result = await readLyricFile(path)
+    if (!result.ok) {
+      console.log(JSON.stringify({ error: result.error }))
+      process.exitCode = 1
+    } else if (exportFormat === "lrc") {
+      process.stdout.write(exportLrc(result.document, { timing: "word" }))
+    } else if (exportFormat === "alrc") {
+      process.stdout.write(exportAlrc(result.document))
+    } else {
+      console.log(formatReport(result))
+    }
+  }
+}
+
+const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: { export: { type: "string" } },
 })
-if (paths.length === 0 || ![undefined, "lrc", "alrc"].includes(values.export)) {
+if (positionals.length > 0 && [undefined, "lrc", "alrc"].includes(values.export)) {
+  void printFiles(positionals, values.export)
+} else {
   console.error("Usage: npm run -s inspect:lyrics -- [--export lrc|alrc] FILE...")
-  process.exit(2)
-}
-
-for (const path of paths) {
-  const result = await readLyricFile(path)
-  if (!result.ok) {
-    console.log(JSON.stringify({ error: result.error }))
-    process.exitCode = 1
-  } else if (values.export === "lrc") {
-    process.stdout.write(exportLrc(result.document, { timing: "word" }))
-  } else if (values.export === "alrc") {
-    process.stdout.write(exportAlrc(result.document))
-  } else {
-    console.log(formatReport(result))
-  }
+  process.exitCode = 2
 }

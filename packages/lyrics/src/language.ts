@@ -6,8 +6,9 @@ export const KANA_PATTERN = new RegExp(`[${KANA_RANGES}]`)
 export const KANJI_PATTERN = new RegExp(`[${KANJI_RANGES}]`)
 
 const KANA_RUN_PATTERN = new RegExp(`[${KANA_RANGES}]+`, "g")
-const KANJI_RUN_PATTERN = new RegExp(`[${KANJI_RANGES}]+`, "g")
-const WHITESPACE_OR_LOW_SURROGATE_PATTERN = /[\s\udc00-\udfff]+/g
+const OTHER_RUN_PATTERN = new RegExp(`[^${KANA_RANGES}${KANJI_RANGES}]+`, "g")
+/** Whitespace, and the second half of each surrogate pair. */
+const UNCOUNTED_RUN_PATTERN = /[\s\udc00-\udfff]+/g
 
 const MIN_JAPANESE_SHARE = 0.2
 const MIN_CHINESE_KANJI_COUNT = 40
@@ -17,22 +18,26 @@ export function hasJapaneseScript(text: string): boolean {
   return KANA_PATTERN.test(text) || KANJI_PATTERN.test(text)
 }
 
+/** On Hermes, this is faster than `replace`, which builds a match object for each match. */
+function removeMatches(text: string, pattern: RegExp): string {
+  return text.split(pattern).join("")
+}
+
 /**
  * Returns "ja" when at least 20% of the characters, whitespace aside, are kana or kanji. Text with
  * 40 or more kanji, in which kana are under 10% of the kana and kanji, is "zh". Other text is "und".
  */
 export function detectLanguage(lines: readonly { text: string }[]): string {
-  const characters = lines
-    .map((line) => line.text)
-    .join("")
-    .replace(WHITESPACE_OR_LOW_SURROGATE_PATTERN, "")
-  const withoutKana = characters.replace(KANA_RUN_PATTERN, "")
-  const kanaCount = characters.length - withoutKana.length
-  const kanjiCount = withoutKana.length - withoutKana.replace(KANJI_RUN_PATTERN, "").length
-  const japaneseCount = kanaCount + kanjiCount
+  const text = lines.map((line) => line.text).join("")
+  const japaneseText = removeMatches(text, OTHER_RUN_PATTERN)
+  if (japaneseText === "") return "und"
+  // Whitespace is removed only when it can change the outcome.
+  const hasJapaneseShare =
+    japaneseText.length / text.length >= MIN_JAPANESE_SHARE ||
+    japaneseText.length / removeMatches(text, UNCOUNTED_RUN_PATTERN).length >= MIN_JAPANESE_SHARE
+  if (!hasJapaneseShare) return "und"
 
-  if (japaneseCount === 0 || japaneseCount / characters.length < MIN_JAPANESE_SHARE) return "und"
-  const isChinese =
-    kanjiCount >= MIN_CHINESE_KANJI_COUNT && kanaCount / japaneseCount < MAX_CHINESE_KANA_SHARE
-  return isChinese ? "zh" : "ja"
+  const kanjiCount = removeMatches(japaneseText, KANA_RUN_PATTERN).length
+  const kanaShare = (japaneseText.length - kanjiCount) / japaneseText.length
+  return kanjiCount >= MIN_CHINESE_KANJI_COUNT && kanaShare < MAX_CHINESE_KANA_SHARE ? "zh" : "ja"
 }

@@ -9,6 +9,8 @@ import {
 
 const SCHEMA_URL = "https://github.com/kengwang/ALRC/blob/main/schemas/v1.json"
 const MAX_LAST_WORD_DURATION_MS = 4000
+/** What `JSON.stringify` leaves unescaped, and import would remove or take for a line break. */
+const INVISIBLE_CHARACTER_PATTERN = /[\x80-\x9f\u2028\u2029\ufeff]/g
 
 /** 1 is left, 2 is center and 3 is right. */
 const POSITION_BY_VOICE: Record<Voice, number> = { 1: 1, 2: 3, 3: 2, 4: 2 }
@@ -83,5 +85,9 @@ export function exportAlrc(document: LyricDocument): string {
     h: { s: STYLES },
     l: createLineEntries(document.lines),
   }
-  return `${JSON.stringify(file)}\n`
+  const json = JSON.stringify(file).replace(
+    INVISIBLE_CHARACTER_PATTERN,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`
+  )
+  return `${json}\n`
 }

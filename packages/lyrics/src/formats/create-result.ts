@@ -33,6 +33,14 @@ function findOrderWarnings(sourceLines: readonly SourceLine[]): LyricWarning[] {
   return warnings
 }
 
+/** The occurrences of a repeated row have the same warnings. */
+function sortDistinctWarnings(warnings: readonly LyricWarning[]): LyricWarning[] {
+  const warningByKey = new Map(
+    warnings.map((warning) => [warning.code + warning.lineNumber, warning])
+  )
+  return [...warningByKey.values()].sort((first, second) => first.lineNumber - second.lineNumber)
+}
+
 function hasTimeAfter(line: LyricLine, timeMs: number): boolean {
   return (
     getLatestStartMs(line) > timeMs ||
@@ -64,10 +72,10 @@ function normalizeLyrics(
     }
     return line
   })
-  warnings.sort((first, second) => first.lineNumber - second.lineNumber)
 
   const language = lyrics.confirmedLanguage ?? resolveLanguage(lines, lyrics.declaredLanguage)
-  return { ok: true, format, document: { ...metadata, language, lines }, warnings }
+  const document = { ...metadata, language, lines }
+  return { ok: true, format, document, warnings: sortDistinctWarnings(warnings) }
 }
 
 /** Runs `parse`, then applies the limits, ordering and warnings that every format shares. */

@@ -45,17 +45,25 @@ export function clampLineTimes(line: LyricLine): boolean {
   return isClamped
 }
 
+/** Whether each timed line starts later than the one before it. */
+export function hasIncreasingStartTimes(sourceLines: readonly SourceLine[]): boolean {
+  let previousStartMs = -1
+  for (const { line } of sourceLines) {
+    if (line.startMs === null) continue
+    if (line.startMs <= previousStartMs) return false
+    previousStartMs = line.startMs
+  }
+  return true
+}
+
 /** Sorts stably by start time. An untimed line stays behind the line that precedes it. */
 export function sortSourceLines(sourceLines: SourceLine[]): SourceLine[] {
-  let isSorted = true
-  let previousKeyMs = 0
+  if (hasIncreasingStartTimes(sourceLines)) return sourceLines
+  let keyMs = 0
   const keyedLines = sourceLines.map((sourceLine) => {
-    const keyMs = sourceLine.line.startMs ?? previousKeyMs
-    if (keyMs < previousKeyMs) isSorted = false
-    previousKeyMs = keyMs
+    keyMs = sourceLine.line.startMs ?? keyMs
     return { sourceLine, keyMs }
   })
-  if (isSorted) return sourceLines
   return keyedLines
     .sort((first, second) => first.keyMs - second.keyMs)
     .map(({ sourceLine }) => sourceLine)

@@ -7,26 +7,40 @@ import { parseLrc } from "./lrc/parse"
 import { LyricParseError, type LyricParseResult, type ParsedLyrics } from "./result"
 import { parseTtml } from "./ttml"
 
-/* oxlint-disable no-control-regex -- these patterns exist to find control characters */
-// Byte order marks also occur mid-file, where two files were concatenated.
-const NON_TEXT_PATTERN = /[\x00-\x08\x0e-\x1f\ufeff]+/g
-/* oxlint-enable no-control-regex */
-const MAX_STRAY_RUN_COUNT = 2
-const MAX_STRAY_RUN_SHARE = 0.02
+// oxlint-disable-next-line no-control-regex -- control characters are what separates the runs
+const TEXT_RUN_PATTERN = /[^\x00-\x08\x0e-\x1f\x80-\x84\x86-\x9f]+/g
+const MAX_CONTROL_COUNT = 2
+const MAX_CONTROL_SHARE = 0.02
+const NON_ASCII_RUN_PATTERN = /[^\n\r -~]+/
+const MIN_UTF16_ASCII_SHARE = 0.03
 
-const JSON_START_PATTERN = /^(?:\[\s*)?\{\s*(?:["}]|$)/
+const JSON_START_PATTERN = /^(?:\[\s*)?\{\s*(?:["'“}]|\$?\w+\s*:\s*["[{]|$)/
 // Some LRC files start with JSON rows. An ALRC file on one row has its "l" array in that row.
 const JSON_ROW_PATTERN = /^(?!.*"l"\s*:\s*\[)\{.*\}[^\S\r\n]*[\r\n]\s*[^\s",}]/
 const MARKUP_START_PATTERN = /^(?:<(?:\?xml|!doctype|html|(?:\w+:)?tt)(?:\W|$)|<!--|\{\\rtf|%PDF-)/i
 const TTML_ROOT_PATTERN = /<(?:\w+:)?tt(?:[\s/>]|$)/
 
-/** Removes padding and stray control characters, and rejects data that consists of them. */
+function createBinaryError(): LyricParseError {
+  const message = "file is binary data, not text in UTF-8, UTF-16, Shift_JIS or EUC-JP"
+  return new LyricParseError("binary_file", message)
+}
+
+/** Removes byte order marks and stray control characters. Many controls mean binary data. */
 function cleanText(text: string): string {
-  const textRuns = text.split(NON_TEXT_PATTERN)
-  if (textRuns.length - 1 > MAX_STRAY_RUN_COUNT + text.length * MAX_STRAY_RUN_SHARE) {
-    throw new LyricParseError("binary_file", "file contains binary data, not text")
+  const textRuns = text.match(TEXT_RUN_PATTERN) ?? []
+  const printableText = textRuns.join("")
+  const controlCount = text.length - printableText.length
+  if (controlCount > MAX_CONTROL_COUNT + text.length * MAX_CONTROL_SHARE) {
+    throw createBinaryError()
   }
-  return textRuns.join("")
+  return printableText.split("\ufeff").join("")
+}
+
+/** Any data with a zero byte decodes as UTF-16, but only text then has line breaks, spaces or tags. */
+function isBinaryReadAsUtf16(bytes: Uint8Array, text: string): boolean {
+  const hasByteOrderMark = [0xfe, 0xff].every((byte) => bytes.subarray(0, 2).includes(byte))
+  if (hasByteOrderMark || !bytes.includes(0)) return false
+  return text.split(NON_ASCII_RUN_PATTERN).join("").length < text.length * MIN_UTF16_ASCII_SHARE
 }
 
 function parseByContent(rawText: string): ParsedLyrics {
@@ -54,6 +68,8 @@ export function parseLyricFile(
 ): LyricParseResult {
   return createParseResult(() => {
     assertFileSize(bytes.length)
-    return parseByContent(Encoding.convert(bytes, { from: "AUTO", to: "UNICODE", type: "string" }))
+    const text = Encoding.convert(bytes, { from: "AUTO", to: "UNICODE", type: "string" })
+    if (isBinaryReadAsUtf16(bytes, text)) throw createBinaryError()
+    return parseByContent(text)
   }, options)
 }

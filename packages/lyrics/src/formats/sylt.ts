@@ -26,18 +26,16 @@ function groupIntoLines(entries: readonly SyltEntry[]): SyltEntry[][] {
   return groups.filter((group) => group.length > 0)
 }
 
-function readTime({ timestampMs }: SyltEntry): number | null {
-  return Number.isFinite(timestampMs) ? Math.max(0, Math.round(timestampMs)) : null
+function createSegment({ text, timestampMs }: SyltEntry): LyricWord {
+  const startMs = Number.isFinite(timestampMs) ? Math.max(0, Math.round(timestampMs)) : null
+  return { text, startMs, endMs: null }
 }
 
 function createLine(entries: readonly SyltEntry[]): LyricLine {
+  const segments = entries.map(createSegment)
   const words: LyricWord[] = []
-  for (const entry of entries) {
-    const previousWord = words[words.length - 1]
-    const word = appendWord(words, entry.text, readTime(entry))
-    if (!word && previousWord) previousWord.endMs ??= readTime(entry)
-  }
-  const startMs = words[0]?.startMs ?? (entries[0] ? readTime(entries[0]) : null)
+  for (const segment of segments) appendWord(words, segment)
+  const startMs = (words[0] ?? segments[0])?.startMs ?? null
   return { text: finishWords(words), startMs, endMs: null, voice: 1, words }
 }
 

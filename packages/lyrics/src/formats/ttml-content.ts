@@ -56,12 +56,10 @@ function replaceLineBreaks(words: readonly LyricWord[]): void {
 }
 
 function startWord(state: ReaderState, text: string): LyricWord | undefined {
-  const word = appendWord(state.words, collapseWhitespace(text), null)
-  if (word && state.pendingInterval) {
-    word.startMs = state.pendingInterval.startMs
-    word.endMs = state.pendingInterval.endMs
-    state.pendingInterval = undefined
-  }
+  const { startMs = null, endMs = null } = state.pendingInterval ?? {}
+  const word = { text: collapseWhitespace(text), startMs, endMs }
+  if (!appendWord(state.words, word)) return undefined
+  state.pendingInterval = undefined
   return word
 }
 

@@ -67,21 +67,23 @@ function applyWordRomaji(words: readonly LyricWord[], romajiWords: readonly Lyri
   for (const word of words) {
     // Punctuation has no duration, and shares its start with the word after it.
     const romaji = word.endMs === word.startMs ? undefined : romajiByStartMs.get(word.startMs)
-    if (romaji) word.romaji = romaji
+    if (romaji) word.romaji ??= romaji
   }
 }
 
 function applySideTexts(line: LyricLine, sideTexts: readonly SideText[]): void {
   const translations = new Set<string>()
+  let romajiWords: LyricWord[] | undefined
   for (const { role, element } of sideTexts) {
     const { text, words } = readContent(element)
     if (text === "") continue
     if (role === "x-translation") translations.add(text)
     else {
       line.romaji ??= text
-      applyWordRomaji(line.words, words)
+      if (words.some((word) => word.startMs !== null)) romajiWords ??= words
     }
   }
+  if (romajiWords) applyWordRomaji(line.words, romajiWords)
   if (translations.size > 0) line.translation = [...translations].join(TRANSLATION_SEPARATOR)
 }
 

@@ -4,25 +4,19 @@ import type { LyricWord } from "../model"
 export const TRANSLATION_SEPARATOR = " / "
 
 /**
- * Appends `text` to `words` and returns the new word, or undefined when `text` is blank. Leading
- * whitespace moves to the previous word, unless that word already ends with whitespace.
+ * Appends `word` and returns true, unless its text is blank: then its start is the end of the
+ * previous word. Leading whitespace moves to the previous word, unless that already ends with some.
  */
-export function appendWord(
-  words: LyricWord[],
-  text: string,
-  startMs: number | null
-): LyricWord | undefined {
-  const wordText = text.trimStart()
-  if (wordText !== text) {
-    const previousWord = words[words.length - 1]
-    if (previousWord && previousWord.text === previousWord.text.trimEnd()) {
-      previousWord.text += text.slice(0, text.length - wordText.length)
-    }
+export function appendWord(words: LyricWord[], word: LyricWord): boolean {
+  const previousWord = words.length > 0 ? words[words.length - 1] : undefined
+  const text = word.text.trimStart()
+  if (previousWord && text !== word.text && previousWord.text.slice(-1).trim() !== "") {
+    previousWord.text += word.text.slice(0, word.text.length - text.length)
   }
-  if (wordText === "") return undefined
-  const word = { text: wordText, startMs, endMs: null }
-  words.push(word)
-  return word
+  word.text = text
+  if (text !== "") words.push(word)
+  else if (previousWord) previousWord.endMs ??= word.startMs
+  return text !== ""
 }
 
 /** Trims the end of the last word in place, and returns the text of the whole line. */

@@ -1,9 +1,9 @@
 import { hasTimedWords, type LyricDocument, type LyricLine, type LyricWord } from "../../model"
 import { getLatestStartMs } from "../line-times"
 import { consumeMetadata, createHeader } from "./header"
-import { BACKGROUND_TAG_PATTERN, ROW_SEPARATOR_PATTERN } from "./parse"
+import { BACKGROUND_TAG_PATTERN, ROW_SEPARATORS } from "./parse"
 import { VOICE_PREFIX_PATTERN } from "./row"
-import { escapeTimeTags, formatTime, roundTime } from "./time-tags"
+import { formatTime, roundTime, TIME_TAG_PATTERN } from "./time-tags"
 import { findOriginalIndex, SUNG_LINE_TAG } from "./translations"
 
 export interface LrcExportOptions {
@@ -11,17 +11,21 @@ export interface LrcExportOptions {
   timing: "word" | "line"
 }
 
-const ROW_SEPARATORS_PATTERN = new RegExp(ROW_SEPARATOR_PATTERN, "g")
+const ROW_SEPARATORS_PATTERN = new RegExp(`[\n${ROW_SEPARATORS.join("")}]`, "g")
 const BACKGROUND_TAGS_PATTERN = new RegExp(BACKGROUND_TAG_PATTERN, "gi")
 const TAG_AFTER_BRACKET_PATTERN = /(\]\s*)\[(?=\s*\w+\s*[:：])/g
 const SYNTAX_CHARACTER_PATTERN = /[[<:@{]/
 
 function toSingleRow(text: string): string {
-  return text.replace(ROW_SEPARATORS_PATTERN, (separator) => " ".repeat(separator.length))
+  return text.replace(ROW_SEPARATORS_PATTERN, " ")
 }
 
 function toFullWidth(character: string): string {
   return String.fromCharCode(character.charCodeAt(0) + 0xfee0)
+}
+
+function escapeTimeTags(text: string): string {
+  return text.replace(TIME_TAG_PATTERN, (tag) => tag.replace(/[[\]<>]/g, toFullWidth))
 }
 
 /**

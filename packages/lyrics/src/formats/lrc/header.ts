@@ -14,7 +14,7 @@ const LANGUAGE_KEYS = new Set(["la", "lang", "language"])
 
 // Keys are listed because `[Chorus: Mika]` has the shape of metadata and must stay text.
 const IGNORED_KEYS = new Set(
-  `au author by composer encoding hash id isrc kana kuwo length lr lyricist ml qq re sign source
+  `au author by comment composer encoding hash id isrc kana kuwo length lr lyricist ml qq re sign source
    tool total ve ver version`.split(/\s+/)
 )
 const IDENTIFIER_KEY_PATTERN = /^[a-z]+[A-Z_]/
@@ -57,6 +57,8 @@ export function createHeader(): LrcHeader {
 
 /** Records the metadata at the start of a trimmed row in `header`, and returns the rest of it. */
 export function consumeMetadata(row: string, header: LrcHeader): string {
+  const secondCharacter = row[1] ?? ""
+  if (secondCharacter >= "0" && secondCharacter <= "9") return row
   if (row[0] === "{") return CREDIT_PATTERN.test(row) ? "" : row
   if (row[1] === "#") return COMMENT_PATTERN.test(row) ? "" : row
   if (row[0] === "@") {

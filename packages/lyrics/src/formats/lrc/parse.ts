@@ -7,12 +7,13 @@ import { type LyricRow, parseLyricRow } from "./row"
 import { applyRubyDefinitions } from "./ruby"
 import { type LrcSourceLine, mergeTranslations, SUNG_LINE_TAG } from "./translations"
 
-export const ROW_SEPARATOR_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/
+export const ROW_SEPARATORS = ["\r\n", "\r", "\v", "\f", "\u0085", "\u2028", "\u2029"]
 export const BACKGROUND_TAG_PATTERN = /\[\s*bg\s*:/i
 
 /** An original, its romaji and two translations. */
 const MAX_ROWS_PER_LINE = 4
 const MAX_HEADING_ROW_COUNT = 2
+const WORD_TAG_SIZE_BYTES = "<00:00.00>".length
 
 interface ParserState {
   sourceLines: LrcSourceLine[]
@@ -25,6 +26,13 @@ interface ParserState {
   isNextLineSung: boolean
   /** The size of the repeated lines, had each occurrence been written out. */
   repeatedSizeBytes: number
+}
+
+/** Splits with strings, which Hermes searches ten times as fast as a regular expression. */
+function splitRows(text: string): string[] {
+  return ROW_SEPARATORS.reduce((rows, separator) => rows.split(separator).join("\n"), text).split(
+    "\n"
+  )
 }
 
 function assignVoice(state: ParserState, { line, marker }: LyricRow): void {
@@ -41,33 +49,34 @@ function assignVoice(state: ParserState, { line, marker }: LyricRow): void {
   state.leadStartMs = line.startMs
 }
 
-function addRow(state: ParserState, row: LyricRow, sourceLength: number): void {
-  const { line, startTimesMs } = row
+function addRow(state: ParserState, row: LyricRow): void {
+  const { line, repeatTimesMs } = row
   const { lineNumber, sourceLines } = state
   assignVoice(state, row)
   if (line.text === "") {
-    for (const timeMs of startTimesMs) state.gapTimesMs.push(timeMs)
+    if (line.startMs === null) return
+    for (const timeMs of repeatTimesMs ?? [line.startMs]) state.gapTimesMs.push(timeMs)
     return
   }
 
   // Limits are checked before repeated lines are expanded, which multiplies their size.
   assertLineLength(line.text, lineNumber)
-  assertLineCount((sourceLines.length + startTimesMs.length) / MAX_ROWS_PER_LINE)
+  assertLineCount((sourceLines.length + (repeatTimesMs?.length ?? 1)) / MAX_ROWS_PER_LINE)
   const hasVoiceMarker = row.marker !== undefined
   const sourceLine = { line, lineNumber, hasVoiceMarker, isSung: state.isNextLineSung }
   state.isNextLineSung = false
-  if (startTimesMs.length <= 1) {
+  if (!repeatTimesMs) {
     sourceLines.push(sourceLine)
     return
   }
 
-  const occurrenceSizeBytes = line.words.length > 0 ? sourceLength : line.text.length
-  state.repeatedSizeBytes += occurrenceSizeBytes * startTimesMs.length
+  const occurrenceSizeBytes = line.text.length + line.words.length * WORD_TAG_SIZE_BYTES
+  state.repeatedSizeBytes += occurrenceSizeBytes * repeatTimesMs.length
   assertFileSize(state.repeatedSizeBytes)
   // The earliest occurrence comes last, so that an untimed row below is sorted behind it.
-  for (const startMs of startTimesMs.sort((first, second) => second - first)) {
+  for (const startMs of repeatTimesMs) {
     const occurrence = shiftLine(line, startMs - (line.startMs ?? 0))
-    sourceLines.push({ ...sourceLine, line: occurrence, isRepeated: true })
+    sourceLines.push({ ...sourceLine, line: occurrence, isRepeated: repeatTimesMs.length > 1 })
   }
 }
 
@@ -75,19 +84,19 @@ function addRow(state: ParserState, row: LyricRow, sourceLength: number): void {
 function readLyricRow(state: ParserState, source: string): void {
   const match = source[source.length - 1] === "]" ? BACKGROUND_TAG_PATTERN.exec(source) : null
   if (!match) {
-    addRow(state, parseLyricRow(source), source.length)
+    addRow(state, parseLyricRow(source))
     return
   }
   const leadSource = source.slice(0, match.index).trim()
   const leadRow = parseLyricRow(leadSource)
   const hasLeadLine = leadRow.line.text !== ""
-  if (hasLeadLine) addRow(state, leadRow, source.length)
+  if (hasLeadLine) addRow(state, leadRow)
 
   const content = source.slice(match.index + match[0].length, -1).trim()
   const backgroundRow = parseLyricRow(hasLeadLine ? content : leadSource + content)
   backgroundRow.line.isBackground = true
   backgroundRow.line.startMs ??= leadRow.line.startMs
-  addRow(state, backgroundRow, source.length)
+  addRow(state, backgroundRow)
 }
 
 function hasOnlyZeroTimes({ startMs, endMs, words }: LyricLine): boolean {
@@ -126,7 +135,7 @@ export function parseLrc(text: string): ParsedLyrics {
     repeatedSizeBytes: 0,
   }
   let firstMetadataLineNumber = 0
-  for (const untrimmedRow of text.split(ROW_SEPARATOR_PATTERN)) {
+  for (const untrimmedRow of splitRows(text)) {
     state.lineNumber++
     const row = untrimmedRow.trim()
     const lyricSource = row && consumeMetadata(row, header)

@@ -1,4 +1,5 @@
 import type { LyricLine, LyricWord } from "../../model"
+import { LyricParseError } from "../result"
 import { appendWord, setRubyText } from "../words"
 import { splitAtTimeTags } from "./time-tags"
 
@@ -28,11 +29,13 @@ interface RubyBase {
   occurrences: Occurrence[]
 }
 
-/** Bounds the lookups for each character. A base is a word or a short phrase. */
+/** A base is a word or a short phrase. */
 const MAX_BASE_LENGTH = 64
+/** Bounds the product of text length and overlapping bases. A song needs about a thousand. */
+const MAX_LOOKUP_COUNT = 1_000_000
 
 function parseRangeTime(field = ""): number | undefined {
-  return splitAtTimeTags(field.includes("[") ? field : `[${field}]`).tags[0]?.timeMs
+  return splitAtTimeTags(field.includes("[") ? field : `[${field}]`).segments[0]?.startMs
 }
 
 function parseDefinitions(definitions: readonly string[]): Map<string, RubyBase> {
@@ -40,10 +43,10 @@ function parseDefinitions(definitions: readonly string[]): Map<string, RubyBase>
   for (const definition of definitions) {
     const [text, taggedReading, start, end] = definition.split(",").map((field) => field.trim())
     if (!text || !taggedReading || text.length > MAX_BASE_LENGTH) continue
-    const { leadingText, tags } = splitAtTimeTags(taggedReading)
+    const { leadingText, segments } = splitAtTimeTags(taggedReading)
     const base = baseByText.get(text) ?? { length: text.length, rules: [], occurrences: [] }
     base.rules.push({
-      reading: leadingText + tags.map((tag) => tag.text).join(""),
+      reading: leadingText + segments.map((segment) => segment.text).join(""),
       startMs: parseRangeTime(start) ?? 0,
       endMs: parseRangeTime(end) ?? Number.MAX_SAFE_INTEGER,
     })
@@ -56,24 +59,37 @@ function getWordsOrWholeLine({ text, words }: LyricLine): LyricWord[] {
   return words.length > 0 ? words : [{ text, startMs: null, endMs: null }]
 }
 
-/** Adds each occurrence of a base in `line` to that base, and returns the line's empty spans. */
+/** Adds each occurrence of a base in `lines` to that base, and returns each line's empty spans. */
 function collectOccurrences(
-  line: LyricLine,
-  baseByText: Map<string, RubyBase>,
-  lengthsByInitial: Map<string, Set<number>>
-): SpanByIndex {
-  const spanByIndex: SpanByIndex = []
-  let textIndex = 0
-  for (const word of getWordsOrWholeLine(line)) {
-    const timeMs = word.startMs ?? line.startMs ?? 0
-    for (const endIndex = textIndex + word.text.length; textIndex < endIndex; textIndex++) {
-      for (const length of lengthsByInitial.get(line.text.charAt(textIndex)) ?? []) {
-        const base = baseByText.get(line.text.slice(textIndex, textIndex + length))
-        base?.occurrences.push({ spanByIndex, textIndex, timeMs })
+  lines: readonly LyricLine[],
+  baseByText: Map<string, RubyBase>
+): { line: LyricLine; spanByIndex: SpanByIndex }[] {
+  const lengthsByInitial = new Map<string, Set<number>>()
+  for (const text of baseByText.keys()) {
+    const lengths = lengthsByInitial.get(text.charAt(0)) ?? new Set()
+    lengthsByInitial.set(text.charAt(0), lengths.add(text.length))
+  }
+
+  let lookupCount = 0
+  return lines.map((line) => {
+    const spanByIndex: SpanByIndex = []
+    let textIndex = 0
+    for (const word of getWordsOrWholeLine(line)) {
+      const timeMs = word.startMs ?? line.startMs ?? 0
+      for (const endIndex = textIndex + word.text.length; textIndex < endIndex; textIndex++) {
+        for (const length of lengthsByInitial.get(line.text.charAt(textIndex)) ?? []) {
+          const base = baseByText.get(line.text.slice(textIndex, textIndex + length))
+          base?.occurrences.push({ spanByIndex, textIndex, timeMs })
+          lookupCount++
+        }
       }
     }
-  }
-  return spanByIndex
+    if (lookupCount <= MAX_LOOKUP_COUNT) return { line, spanByIndex }
+    throw new LyricParseError(
+      "file_too_large",
+      `file is too large: its @Ruby rows have over ${MAX_LOOKUP_COUNT} candidate matches`
+    )
+  })
 }
 
 /** Gives each uncovered occurrence the reading of the innermost range that contains its time. */
@@ -111,10 +127,14 @@ function splitWordsAtSpans(line: LyricLine, spanByIndex: SpanByIndex): LyricWord
       let endIndex = textIndex + (span?.length ?? 1)
       if (!span) while (endIndex < wordEndIndex && !spanByIndex[endIndex]) endIndex++
 
-      const partStartMs = textIndex === wordStartIndex ? startMs : null
-      const word = appendWord(words, line.text.slice(textIndex, endIndex), partStartMs)
-      if (word && span) setRubyText(word, span.reading)
-      if (partStartMs !== null) lastTimedWord = word
+      const word: LyricWord = {
+        text: line.text.slice(textIndex, endIndex),
+        startMs: textIndex === wordStartIndex ? startMs : null,
+        endMs: null,
+      }
+      if (span) setRubyText(word, span.reading)
+      if (word.startMs !== null) lastTimedWord = word
+      appendWord(words, word)
       textIndex = endIndex
     }
     if (lastTimedWord) lastTimedWord.endMs = endMs
@@ -126,16 +146,7 @@ function splitWordsAtSpans(line: LyricLine, spanByIndex: SpanByIndex): LyricWord
 /** Applies `base,reading[,start,end]` definitions to `lines` in place. A longer base wins. */
 export function applyRubyDefinitions(lines: LyricLine[], definitions: readonly string[]): void {
   const baseByText = parseDefinitions(definitions)
-  const lengthsByInitial = new Map<string, Set<number>>()
-  for (const text of baseByText.keys()) {
-    const lengths = lengthsByInitial.get(text.charAt(0)) ?? new Set()
-    lengthsByInitial.set(text.charAt(0), lengths.add(text.length))
-  }
-
-  const spannedLines = lines.map((line) => ({
-    line,
-    spanByIndex: collectOccurrences(line, baseByText, lengthsByInitial),
-  }))
+  const spannedLines = collectOccurrences(lines, baseByText)
   const bases = [...baseByText.values()].sort((first, second) => second.length - first.length)
   bases.forEach(assignSpans)
   for (const { line, spanByIndex } of spannedLines) {

@@ -1,66 +1,65 @@
-export interface TimeTag {
-  timeMs: number
+/** A time tag and the text between it and the next tag. */
+export interface Segment {
+  text: string
+  startMs: number
   /** The second time of `[00:01.00-00:03.00]`. */
   endMs: number | null
-  isSquare: boolean
-  /** The text between this tag and the next. */
-  text: string
 }
 
 export interface TaggedRow {
   leadingText: string
-  tags: TimeTag[]
+  segments: Segment[]
+  /** The opening bracket of each segment's tag, such as `[<<<`. */
+  brackets: string
 }
 
-const MINUTES_PATTERN = /^(\d{1,5})[:：](\d{1,2})(?:[.,:：](\d{0,9}))?$/
-const DOTTED_PATTERN = /^(\d{1,3})\.(\d{1,2})\.(\d{1,3})$/
-const HOURS_PATTERN = /^(\d{1,2}):(\d{1,2}:\d{1,2}[.,]\d{1,9})$/
-const WHITESPACE_PATTERN = /\s+/g
+// Each part starts with its most usual form, which Hermes matches much faster than a repetition.
+export const TIME_TAG_PATTERN = new RegExp(
+  [
+    /([[<])(\d\d|\s*\d{1,5})/,
+    // A dot needs a second dot and at most three digits before it: `1.5` and `2020.1.2` are text.
+    /(?::|\s*[:：]\s*|(?<!\d{4})\.(?=\d\d?\.\d))/,
+    // The seconds, or the minutes and seconds after hours, and then an optional end time.
+    /(\d\d\.\d\d|\d\d\.\d\d\d|\d\d?(?::\d\d?[.,]\d+|[.,:：]\d*)?\s*(?:-\s*[\d:.,]+\s*)?)[\]>]/,
+  ]
+    .map((part) => part.source)
+    .join(""),
+  "g"
+)
+/** The three groups of `TIME_TAG_PATTERN` and the text after the tag. */
+const PART_COUNT_PER_TAG = 4
+const FIELD_SEPARATOR_PATTERN = /[.,:：]/
 
-/** Matches every time tag, and some bracketed text that `parseTagContent` then rejects. */
-const TAG_CANDIDATE_PATTERN = /<[\d:.,：\s-]{3,40}>|\[[\d:.,：\s-]{3,40}\]/g
-
-function parseTime(text: string): number | null {
-  const match = MINUTES_PATTERN.exec(text) ?? DOTTED_PATTERN.exec(text)
-  if (match) {
-    return Number(match[1]) * 60_000 + Math.round(Number(`${match[2]}.${match[3] ?? 0}`) * 1000)
+/** Reads a tag with hours, an end time, or a fraction after a colon or a comma. */
+function createIrregularSegment(firstField: number, otherFields: string, text: string): Segment {
+  const [start = "", end] = otherFields.split("-")
+  const fields = start.trim().split(FIELD_SEPARATOR_PATTERN)
+  // Hours need four fields, because `00:04:50` is 4.5 seconds.
+  const minutes = fields.length === 3 ? firstField * 60 + Number(fields.shift()) : firstField
+  return {
+    text,
+    startMs: minutes * 60_000 + Math.round(Number(fields.join(".")) * 1000),
+    endMs: end ? (splitAtTimeTags(`[${end}]`).segments[0]?.startMs ?? null) : null,
   }
-  const [, hours, minutesAndSeconds] = HOURS_PATTERN.exec(text) ?? []
-  return minutesAndSeconds ? Number(hours) * 3_600_000 + (parseTime(minutesAndSeconds) ?? 0) : null
-}
-
-function parseTag(source: string): TimeTag | null {
-  const [start = "", end] = source.slice(1, -1).replace(WHITESPACE_PATTERN, "").split("-")
-  const timeMs = parseTime(start)
-  if (timeMs === null) return null
-  return { timeMs, endMs: end ? parseTime(end) : null, isSquare: source[0] === "[", text: "" }
 }
 
 export function splitAtTimeTags(row: string): TaggedRow {
-  const taggedRow: TaggedRow = { leadingText: row, tags: [] }
-  let previousTag: TimeTag | undefined
-  let textIndex = 0
-  for (const match of row.matchAll(TAG_CANDIDATE_PATTERN)) {
-    const tag = parseTag(match[0])
-    if (!tag) continue
-    const text = row.slice(textIndex, match.index)
-    if (previousTag) previousTag.text = text
-    else taggedRow.leadingText = text
-    taggedRow.tags.push(tag)
-    previousTag = tag
-    textIndex = match.index + match[0].length
+  // On Hermes, one `split` is three times as fast as a loop over `exec`.
+  const parts = row.split(TIME_TAG_PATTERN)
+  const segments: Segment[] = []
+  let brackets = ""
+  for (let index = 1; index < parts.length; index += PART_COUNT_PER_TAG) {
+    const minutes = +(parts[index + 1] ?? "")
+    const seconds = parts[index + 2] ?? ""
+    const text = parts[index + 3] ?? ""
+    const startMs = minutes * 60_000 + Math.round(+seconds * 1000)
+    const isRegular = startMs >= 0
+    segments.push(
+      isRegular ? { text, startMs, endMs: null } : createIrregularSegment(minutes, seconds, text)
+    )
+    brackets += parts[index]
   }
-  if (previousTag) previousTag.text = row.slice(textIndex)
-  return taggedRow
-}
-
-/** Gives each time tag in `text` full-width brackets, so that it is read as text. */
-export function escapeTimeTags(text: string): string {
-  return text.replace(TAG_CANDIDATE_PATTERN, (source) => {
-    const tag = parseTag(source)
-    if (!tag) return source
-    return tag.isSquare ? `［${source.slice(1, -1)}］` : `＜${source.slice(1, -1)}＞`
-  })
+  return { leadingText: parts[0] ?? "", segments, brackets }
 }
 
 /** Rounds to the 10 ms resolution of a tag. */

@@ -1,5 +1,6 @@
 import { hasJapaneseScript, KANA_PATTERN, KANJI_PATTERN } from "../../language"
 import type { LyricLine } from "../../model"
+import { hasIncreasingStartTimes } from "../line-times"
 import type { SourceLine } from "../result"
 import { TRANSLATION_SEPARATOR } from "../words"
 
@@ -73,6 +74,15 @@ function findUsualOriginalIndex(groups: readonly LineGroup[]): number {
   return maxVoteCount > votes.length * MIN_LAYOUT_VOTE_SHARE ? voteCounts.indexOf(maxVoteCount) : 0
 }
 
+/** In a file without romaji, a short translation such as "I see" can still look like it. */
+function hasRomajiRows(groups: readonly LineGroup[]): boolean {
+  const votes = groups.flatMap((group) => {
+    const original = group.length > 1 && group.find(({ line }) => hasJapaneseScript(line.text))
+    return original ? [group.some(({ line }) => isRomajiOf(line.text, original.line.text))] : []
+  })
+  return votes.filter(Boolean).length >= votes.length * MIN_LAYOUT_VOTE_SHARE
+}
+
 function selectOriginal(group: LineGroup, usualIndex: number): LrcSourceLine {
   if (group[0].isSung) return group[0]
   const lines = group.map(({ line }) => line)
@@ -82,14 +92,14 @@ function selectOriginal(group: LineGroup, usualIndex: number): LrcSourceLine {
   return (isCertain ? candidate : group[usualIndex]) ?? group[0]
 }
 
-function mergeGroup(group: LineGroup, usualIndex: number): SourceLine {
+function mergeGroup(group: LineGroup, usualIndex: number, hasRomaji: boolean): SourceLine {
   const original = selectOriginal(group, usualIndex)
   const { line } = original
   const otherTexts = new Set(group.map((member) => member.line.text))
   otherTexts.delete(line.text)
 
-  const romaji = [...otherTexts].find((text) => isRomajiOf(text, line.text))
-  if (romaji !== undefined) {
+  const romaji = hasRomaji && [...otherTexts].find((text) => isRomajiOf(text, line.text))
+  if (romaji) {
     line.romaji = romaji
     otherTexts.delete(romaji)
   }
@@ -98,20 +108,13 @@ function mergeGroup(group: LineGroup, usualIndex: number): SourceLine {
   return original
 }
 
-function hasIncreasingStartTimes(sourceLines: readonly SourceLine[]): boolean {
-  let previousStartMs = -1
-  for (const { line } of sourceLines) {
-    if (line.startMs === null) continue
-    if (line.startMs <= previousStartMs) return false
-    previousStartMs = line.startMs
-  }
-  return true
-}
-
 /** Merges the lines of one voice and start time into an original with romaji and a translation. */
 export function mergeTranslations(sourceLines: LrcSourceLine[]): SourceLine[] {
   if (hasIncreasingStartTimes(sourceLines)) return sourceLines
   const groups = groupByStartTime(sourceLines)
   const usualIndex = findUsualOriginalIndex(groups)
-  return groups.map((group) => (group.length === 1 ? group[0] : mergeGroup(group, usualIndex)))
+  const hasRomaji = hasRomajiRows(groups)
+  return groups.map((group) =>
+    group.length === 1 ? group[0] : mergeGroup(group, usualIndex, hasRomaji)
+  )
 }
