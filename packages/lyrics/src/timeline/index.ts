@@ -1,0 +1,2 @@
+export * from "./create-timeline"
+export * from "./progress"
