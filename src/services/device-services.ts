@@ -1,0 +1,21 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+
+import { createNativeEqualizer } from "../../modules/equalizer"
+import { expoAudioEngine } from "./audio-engine"
+import { getAssetUri } from "./bundled-assets"
+import { expoFileStore } from "./expo-file-store"
+import { expoFilePicker } from "./file-picker"
+import { getImageColors } from "./image-colors"
+import type { Services } from "./services"
+
+export function createDeviceServices(): Services {
+  return {
+    storage: AsyncStorage,
+    fileStore: expoFileStore,
+    filePicker: expoFilePicker,
+    audioEngine: expoAudioEngine,
+    equalizer: createNativeEqualizer(),
+    getAssetUri,
+    getImageColors,
+  }
+}

@@ -1,0 +1,29 @@
+import { createContext } from "react"
+
+import { useRequiredContext } from "@/lib/use-required-context"
+
+import type { Equalizer } from "../../modules/equalizer/types"
+import type { AudioEngine } from "./audio-engine"
+import type { BundledAssetName } from "./bundled-assets"
+import type { FilePicker } from "./file-picker"
+import type { FileStore } from "./file-store"
+import type { KeyValueStorage } from "./key-value-storage"
+
+/** Everything that the app needs from the device. The entry point supplies it. */
+export interface Services {
+  storage: KeyValueStorage
+  fileStore: FileStore
+  filePicker: FilePicker
+  audioEngine: AudioEngine
+  equalizer: Equalizer
+  /** Resolves to a URI that `fileStore` can read. */
+  getAssetUri: (name: BundledAssetName) => Promise<string>
+  /** Resolves to two prominent colors of the image. */
+  getImageColors: (imageUri: string) => Promise<[string, string]>
+}
+
+export const ServicesContext = createContext<Services | null>(null)
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, "ServicesContext")
+}
