@@ -9,6 +9,11 @@ import { withAuthReturnLink } from "./plugins/with-auth-return-link"
 const APPLICATION_ID = "app.utaori"
 const BRAND_COLOR = "#2563eb"
 
+const FONT_DEFINITIONS = ["400Regular", "500Medium", "600SemiBold", "700Bold"].map((style) => ({
+  path: `./node_modules/@expo-google-fonts/inter/${style}/Inter_${style}.ttf`,
+  weight: Number.parseInt(style),
+}))
+
 function createBaseConfig(): ExpoConfig {
   return {
     name: "Utaori",
@@ -50,6 +55,13 @@ function createBaseConfig(): ExpoConfig {
       ],
       // The equalizer's DynamicsProcessing effect requires API level 28.
       ["expo-build-properties", { android: { minSdkVersion: 28 } }],
+      [
+        "expo-font",
+        {
+          ios: { fonts: FONT_DEFINITIONS.map(({ path }) => path) },
+          android: { fonts: [{ fontFamily: "Inter", fontDefinitions: FONT_DEFINITIONS }] },
+        },
+      ],
       ["expo-localization", { supportedLocales: ["en", "ja"] }],
       ["expo-secure-store", { configureAndroidBackup: true, faceIDPermission: false }],
       [

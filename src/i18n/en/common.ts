@@ -1,0 +1,21 @@
+export const common = {
+  back: "Back",
+  cancel: "Cancel",
+  clear: "Clear",
+  close: "Close",
+  delete: "Delete",
+  done: "Done",
+  retry: "Retry",
+  save: "Save",
+  saveFailed: "Couldn’t save. Check your free space and try again.",
+  unknownArtist: "Unknown artist",
+  editTiming: "Edit timing",
+  findOnline: "Find online",
+  importLyrics: "Import lyrics",
+  typeLyrics: "Type lyrics",
+  timing: {
+    none: "none",
+    line: "line",
+    word: "word",
+  },
+} as const

@@ -1,0 +1,21 @@
+export const common = {
+  back: "戻る",
+  cancel: "キャンセル",
+  clear: "クリア",
+  close: "閉じる",
+  delete: "削除",
+  done: "完了",
+  retry: "再試行",
+  save: "保存",
+  saveFailed: "保存できませんでした。空き容量を確認して、もう一度お試しください。",
+  unknownArtist: "不明なアーティスト",
+  editTiming: "タイミングを編集",
+  findOnline: "オンライン検索",
+  importLyrics: "歌詞を読み込む",
+  typeLyrics: "歌詞を入力",
+  timing: {
+    none: "なし",
+    line: "行",
+    word: "単語",
+  },
+}

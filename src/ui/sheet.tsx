@@ -1,0 +1,79 @@
+import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon"
+import { BottomSheet } from "heroui-native/bottom-sheet"
+import {
+  type ComponentProps,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  useRef,
+} from "react"
+import { useTranslation } from "react-i18next"
+import { ScrollView, useWindowDimensions } from "react-native"
+import { ScopedTheme, useUniwind } from "uniwind"
+
+import { IconButton } from "./icon-button"
+import { dismissSheet, openSheetRef, unmountSheet } from "./sheet-store"
+
+const MAX_BODY_HEIGHT_FRACTION = 0.72
+
+interface SheetProps {
+  title?: string
+  /** The ref of a list in `children`. The list sets its own height and horizontal padding. */
+  listRef?: ComponentProps<typeof BottomSheet>["scrollableRef"]
+  /** When false, a close button replaces the drag gesture. */
+  isDraggable?: boolean
+  children: ReactNode
+}
+
+/** The frame of a sheet that `showSheet` opens. It fits its content, and scrolls when too tall. */
+export function Sheet({ title, listRef, isDraggable = true, children }: SheetProps): ReactElement {
+  const { t } = useTranslation()
+  const { theme } = useUniwind()
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null)
+  const maxHeight = useWindowDimensions().height * MAX_BODY_HEIGHT_FRACTION
+
+  return (
+    <BottomSheet
+      ref={openSheetRef}
+      initialDetentIndex={0}
+      cornerRadius={32}
+      draggable={isDraggable}
+      grabber={isDraggable}
+      grabberOptions={{ color: "#8e8e9380", adaptive: false }}
+      scrollableRef={listRef ?? scrollRef}
+      onDidDismiss={unmountSheet}
+    >
+      <ScopedTheme theme={theme}>
+        <BottomSheet.Content className="px-0 pt-7">
+          {title !== undefined && (
+            <BottomSheet.Title className="px-5 pb-3 text-xl font-semibold">
+              {title}
+            </BottomSheet.Title>
+          )}
+          {listRef ? (
+            children
+          ) : (
+            <ScrollView
+              ref={scrollRef}
+              style={{ maxHeight }}
+              contentContainerClassName="px-5"
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+            >
+              {children}
+            </ScrollView>
+          )}
+          {!isDraggable && (
+            <IconButton
+              icon={Cancel01Icon}
+              size={20}
+              label={t("common.close")}
+              className="absolute -top-2 right-3"
+              onPress={dismissSheet}
+            />
+          )}
+        </BottomSheet.Content>
+      </ScopedTheme>
+    </BottomSheet>
+  )
+}

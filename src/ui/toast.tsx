@@ -1,0 +1,30 @@
+import { type ToastShowOptions, useToast } from "heroui-native/toast"
+import { useEffect } from "react"
+import { createStore } from "zustand"
+
+import { i18n } from "@/i18n/i18n"
+
+const lastToastStore = createStore<{ options: ToastShowOptions }>(() => ({ options: {} }))
+
+export function showToast(label: string, description?: string): void {
+  lastToastStore.setState({ options: { label, description } })
+}
+
+export function showErrorToast(label: string, description?: string): void {
+  lastToastStore.setState({ options: { label, description, variant: "danger", duration: 6000 } })
+}
+
+/** Shows an error toast if `action` rejects. Event handlers pass their promises here. */
+export function reportFailure(
+  action: Promise<unknown>,
+  label: string = i18n.t("common.saveFailed")
+): void {
+  action.catch(() => showErrorToast(label))
+}
+
+/** Forwards toasts to HeroUI Native, whose toast API is available only through a hook. */
+export function ToastHost(): null {
+  const { toast } = useToast()
+  useEffect(() => lastToastStore.subscribe(({ options }) => toast.show(options)), [toast])
+  return null
+}
