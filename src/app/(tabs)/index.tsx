@@ -1,0 +1,1 @@
+export { LibraryScreen as default } from "@/modules/library/ui/library-screen"

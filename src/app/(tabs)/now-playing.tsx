@@ -1,0 +1,1 @@
+export { NowPlayingScreen as default } from "@/modules/now-playing/ui/now-playing-screen"

@@ -1,0 +1,1 @@
+export { SyncOffsetScreen as default } from "@/modules/sync-offset/ui/sync-offset-screen"

@@ -1,0 +1,34 @@
+import { attachEqualizer, startEqualizer } from "@/modules/equalizer/actions"
+import { installSampleTrack } from "@/modules/library/sample-track"
+import { Player } from "@/modules/playback/player"
+import { startPlaybackSession } from "@/modules/playback/session"
+import { loadSettings } from "@/modules/settings-store/actions"
+import { loadTracks } from "@/modules/tracks/actions"
+import type { Services } from "@/services/services"
+
+export interface RunningApp {
+  player: Player
+  /** The number of stored records that failed validation. They are kept as they are. */
+  unreadableRecordCount: number
+  stop: () => void
+}
+
+/** Loads everything that the first screen needs, and starts the services that outlive screens. */
+export async function startApp(services: Services): Promise<RunningApp> {
+  await installSampleTrack(services)
+  const unreadableKeys = await Promise.all([loadSettings(services), loadTracks(services)])
+
+  const stopEqualizer = startEqualizer(services)
+  const player = new Player(services, (playlist) => void attachEqualizer(services, playlist))
+  const stopPlaybackSession = await startPlaybackSession(services, player)
+
+  return {
+    player,
+    unreadableRecordCount: unreadableKeys.flat().length,
+    stop() {
+      stopEqualizer()
+      stopPlaybackSession()
+      player.dispose()
+    },
+  }
+}
