@@ -1,0 +1,22 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+
+import { getAssetUri } from "@/services/bundled-assets"
+import { expoFilePicker } from "@/services/file-picker"
+import { getImageColors } from "@/services/image-colors"
+import type { Services } from "@/services/services"
+
+import { createFakeEqualizer } from "../stand-ins/fake-equalizer"
+import { browserAudioEngine } from "./browser-audio-engine"
+import { createBrowserFileStore } from "./browser-file-store"
+
+export async function createPreviewServices(): Promise<Services> {
+  return {
+    storage: AsyncStorage,
+    fileStore: await createBrowserFileStore(),
+    filePicker: expoFilePicker,
+    audioEngine: browserAudioEngine,
+    equalizer: createFakeEqualizer(),
+    getAssetUri,
+    getImageColors,
+  }
+}

@@ -1,0 +1,23 @@
+/* Corrections for the browser only. */
+
+body {
+  overflow: hidden;
+}
+
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+/* React Native Web's base style positions every view relatively, which overrides these two. */
+.switch__thumb,
+.dialog__portal {
+  position: absolute !important;
+}
+
+/* HeroUI Native parses this color in JavaScript, and cannot parse color-mix(). */
+:root,
+.light,
+.dark {
+  --color-default-hover: var(--surface-tertiary);
+}

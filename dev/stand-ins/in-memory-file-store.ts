@@ -1,0 +1,40 @@
+import type { FileStore } from "@/services/file-store"
+
+const DOCUMENTS_URI = "file:///documents/"
+
+export interface InMemoryFileStore extends FileStore {
+  /** Also holds the files outside the documents directory, such as picked ones. */
+  bytesByUri: Map<string, Uint8Array>
+}
+
+export function createInMemoryFileStore(): InMemoryFileStore {
+  const bytesByUri = new Map<string, Uint8Array>()
+
+  function getBytes(uri: string): Uint8Array {
+    const bytes = bytesByUri.get(uri)
+    if (!bytes) throw new Error(`no file exists at uri ${uri}`)
+    return bytes
+  }
+
+  return {
+    bytesByUri,
+    getUri: (path) => DOCUMENTS_URI + path,
+    hasFile: (path) => bytesByUri.has(DOCUMENTS_URI + path),
+    listFiles: (directory) =>
+      [...bytesByUri.keys()]
+        .filter((uri) => uri.startsWith(`${DOCUMENTS_URI}${directory}/`))
+        .map((uri) => uri.slice(DOCUMENTS_URI.length)),
+    async openReader(uri) {
+      const bytes = getBytes(uri)
+      return {
+        sizeBytes: bytes.length,
+        readBytes: async (offset, length) => bytes.slice(offset, offset + length),
+        close() {},
+      }
+    },
+    copyFile: async (sourceUri, path) =>
+      void bytesByUri.set(DOCUMENTS_URI + path, getBytes(sourceUri)),
+    writeFile: async (path, bytes) => void bytesByUri.set(DOCUMENTS_URI + path, bytes),
+    deleteFile: async (path) => void bytesByUri.delete(DOCUMENTS_URI + path),
+  }
+}

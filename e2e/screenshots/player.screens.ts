@@ -1,0 +1,37 @@
+import { closeSheet, openTab, pauseAt, playTrack, pressButton } from "../support/app"
+import { defineMainScreens } from "./capture"
+
+defineMainScreens("player", async ({ page, capture, strings }) => {
+  await openTab(page, "nowPlaying")
+  await capture("player-empty")
+  await playTrack(page)
+  await pauseAt(page, 3000)
+  await capture("player-intro")
+  await pauseAt(page, 14_200)
+  await capture("player")
+
+  await pressButton(page, strings.nowPlaying.menu)
+  await capture("player-menu")
+  await closeSheet(page)
+  await pressButton(page, new RegExp(strings.playback.speed))
+  await page.getByRole("radio", { name: "1.25×" }).click()
+  await capture("player-speed")
+  await closeSheet(page)
+  await pressButton(page, strings.equalizer.title)
+  await page.getByRole("radio", { name: strings.equalizer.presets.vocal }).click()
+  await capture("player-equalizer")
+  await closeSheet(page)
+  await pressButton(page, strings.nowPlaying.showCover)
+  await capture("player-cover")
+
+  await pressButton(page, strings.nowPlaying.menu)
+  await pressButton(page, strings.syncOffset.title)
+  await page.getByRole("tab", { name: strings.syncOffset.thisTrack }).click()
+  await page.getByRole("slider").click({ position: { x: 60, y: 20 } })
+  await capture("sync-offset")
+  await pressButton(page, strings.common.back)
+  await openTab(page, "settings")
+  await capture("settings")
+  await pressButton(page, new RegExp(strings.settings.theme))
+  await capture("settings-theme")
+})

@@ -1,0 +1,7 @@
+import { startPreviewServer } from "../../dev/preview-server"
+
+export default async function startServers() {
+  const previewServer = await startPreviewServer()
+  process.env.PREVIEW_URL = previewServer.url
+  return previewServer.stop
+}

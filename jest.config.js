@@ -1,0 +1,32 @@
+const UNTRANSPILED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "heroui-native",
+  "uniwind",
+  "standard-navigation",
+  "@lodev09",
+  "@legendapp",
+  "@paralleldrive",
+  "@noble",
+]
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src"],
+    testMatch: ["**/*.test.tsx"],
+    resolver: "react-native-reanimated/jest/resolver.js",
+    setupFilesAfterEnv: ["<rootDir>/dev/testing/jest-setup.js"],
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/src/$1",
+      // expo-router's test set-up installs this mock, which lacks frame callbacks and reactions.
+      "^react-native-reanimated/mock$": "<rootDir>/dev/testing/actual-reanimated.js",
+    },
+  }
+}
+
+module.exports = { testTimeout: 180_000, projects: ["ios", "android"].map(createProject) }
