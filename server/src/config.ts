@@ -6,7 +6,7 @@ export interface ProviderConfigs {
   apple: { issuer: string; clientId: string; teamId: string; keyId: string; privateKey: KeyObject }
 }
 
-export interface RateLimits {
+interface RateLimits {
   requestsPerMinute: number
   signInRequestsPerMinute: number
   publishesPerHour: number

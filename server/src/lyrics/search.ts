@@ -61,15 +61,17 @@ export function createSearchFields(title: string, artist: string): SearchFields 
 
 /**
  * Returns the tiers of `query`, best first: it equals the title, the artist or both; every term
- * starts a word; every term occurs. An empty query has one tier, which matches every lyric.
+ * starts a word; every term occurs. A lyric that matches a tier matches all later ones. An empty
+ * query has one tier, which matches every lyric.
  */
 export function createMatchTiers(query: string): MatchTier[] {
   const terms = splitSearchTerms(query)
   if (terms.length === 0) return [createSubstringTier([])]
   const distinctTerms = removeDuplicates(terms)
+  const wordStarts = distinctTerms.map((term) => ` ${term}`)
   return [
-    { keys: [getExactMatchKey(terms)], substrings: distinctTerms },
-    createSubstringTier(distinctTerms.map((term) => ` ${term}`)),
+    { keys: [getExactMatchKey(terms)], substrings: wordStarts },
+    createSubstringTier(wordStarts),
     createSubstringTier(distinctTerms),
   ]
 }

@@ -1,37 +1,14 @@
-import { and, desc, eq, lt, sql } from "drizzle-orm"
+import { and, desc, eq, lt } from "drizzle-orm"
 
-import type { ListedLyric, LyricListStore, SearchSortKey } from "../store"
+import type { LyricListStore } from "../store"
 import type { Database } from "./database"
+import { searchLyrics } from "./lyric-search"
 import { getSummarySelection } from "./lyric-summary"
 import { accounts, favorites, lyrics } from "./schema"
-import { buildTierQuery } from "./tier-query"
 
 export function createLyricListStore(database: Database): LyricListStore {
   return {
-    async searchLyrics(accountId, tiers, { after, limit }) {
-      const cursor = after && { tierIndex: after[0], favoriteCount: after[1], lyricId: after[2] }
-      const rows: ListedLyric<SearchSortKey>[] = []
-      for (const [tierIndex, tier] of tiers.entries()) {
-        if (cursor && tierIndex < cursor.tierIndex) continue
-        const tierQuery = buildTierQuery({
-          tier,
-          betterTiers: tiers.slice(0, tierIndex),
-          after: tierIndex === cursor?.tierIndex ? cursor : undefined,
-          limit: limit - rows.length,
-        })
-        const tierLyrics = await database
-          .select(getSummarySelection(accountId))
-          .from(lyrics)
-          .innerJoin(accounts, eq(accounts.id, lyrics.authorId))
-          .where(sql`${lyrics.id} = any(array(${tierQuery}))`)
-          .orderBy(desc(lyrics.favoriteCount), desc(lyrics.id))
-        for (const lyric of tierLyrics) {
-          rows.push({ lyric, sortKey: [tierIndex, lyric.favoriteCount, lyric.id] })
-        }
-        if (rows.length === limit) break
-      }
-      return rows
-    },
+    searchLyrics: (accountId, tiers, page) => searchLyrics(database, accountId, tiers, page),
 
     async listFavorites(accountId, { after, limit }) {
       const rows = await database
