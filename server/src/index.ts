@@ -1,6 +1,7 @@
 export { createApp } from "./app"
+export { createSession } from "./auth/sessions"
 export { getCallbackUrl } from "./auth/sign-in-routes"
-export type { AppConfig, ProviderConfigs, RateLimits } from "./config"
+export { type AppConfig, type ProviderConfigs, readConfig } from "./config"
 export { computeHash, generateToken } from "./crypto"
 export { ApiError, parseInput } from "./http/errors"
 export { createNewLyric } from "./lyrics/new-lyric"

@@ -5,6 +5,7 @@ import { jwtVerify } from "jose"
 import type { Provider } from "oidc-provider"
 
 import { createOpenIdProvider } from "./openid-provider"
+import { createTestProviderConfigs } from "./provider-configs"
 
 export interface TestProviders {
   /** The server's credentials at these providers. */
@@ -37,20 +38,7 @@ function applyAppleBehavior(provider: Provider, config: ProviderConfigs["apple"]
 /** Creates stand-ins for Google and Apple below `origin`, for the server at `apiUrl`. */
 export function createTestProviders(origin: string, apiUrl: string): TestProviders {
   const signingKey = generateKeyPairSync("rsa", { modulusLength: 2048 }).privateKey
-  const configs: ProviderConfigs = {
-    google: {
-      issuer: `${origin}/dev/google`,
-      clientId: "google-test-client",
-      clientSecret: generateToken(),
-    },
-    apple: {
-      issuer: `${origin}/dev/apple`,
-      clientId: "apple-test-client",
-      teamId: "TESTTEAMID",
-      keyId: "TESTKEY001",
-      privateKey: generateKeyPairSync("ec", { namedCurve: "P-256" }).privateKey,
-    },
-  }
+  const configs = createTestProviderConfigs(origin)
   const google = createOpenIdProvider({
     ...configs.google,
     name: "google",
