@@ -14,7 +14,9 @@ const MAX_CONTROL_SHARE = 0.02
 const NON_ASCII_RUN_PATTERN = /[^\n\r -~]+/
 const MIN_UTF16_ASCII_SHARE = 0.03
 
-const JSON_START_PATTERN = /^(?:\[\s*)?\{\s*(?:["'“}]|\$?\w+\s*:\s*["[{]|$)/
+const CODE_FENCE_PATTERN = /^```\w*$/gm
+// JSON below a comment row is damaged JSON, and not plain text.
+const JSON_START_PATTERN = /^(?:\/[/*].*[\r\n]\s*)?(?:\[\s*)?\{\s*(?:["'“}]|\$?\w+\s*:\s*["[{]|$)/
 // Some LRC files start with JSON rows. An ALRC file on one row has its "l" array in that row.
 const JSON_ROW_PATTERN = /^(?!.*"l"\s*:\s*\[)\{.*\}[^\S\r\n]*[\r\n]\s*[^\s",}]/
 const MARKUP_START_PATTERN = /^(?:<(?:\?xml|!doctype|html|(?:\w+:)?tt)(?:\W|$)|<!--|\{\\rtf|%PDF-)/i
@@ -43,9 +45,14 @@ function isBinaryReadAsUtf16(bytes: Uint8Array, text: string): boolean {
   return text.split(NON_ASCII_RUN_PATTERN).join("").length < text.length * MIN_UTF16_ASCII_SHARE
 }
 
+/** Text copied from a chat or a README comes inside a Markdown code fence. */
+function removeCodeFence(text: string): string {
+  return text.trimStart().startsWith("```") ? text.replace(CODE_FENCE_PATTERN, "") : text
+}
+
 function parseByContent(rawText: string): ParsedLyrics {
   assertFileSize(rawText.length)
-  const text = cleanText(rawText)
+  const text = removeCodeFence(cleanText(rawText))
   const content = text.trim()
   if (content === "") throw new LyricParseError("empty_file", "file is empty")
   if (JSON_START_PATTERN.test(content) && !JSON_ROW_PATTERN.test(content)) {

@@ -1,6 +1,6 @@
 import { hasJapaneseScript } from "../language"
 import type { LyricWord } from "../model"
-import { appendWord, finishWords, setRubyText } from "./words"
+import { appendWord, finishWords, hasRuby, setRubyText } from "./words"
 import { findElements, getTextContent, type XmlElement } from "./xml"
 
 type Interval = Pick<LyricWord, "startMs" | "endMs">
@@ -63,13 +63,15 @@ function startWord(state: ReaderState, text: string): LyricWord | undefined {
   return word
 }
 
-/** Text outside a timed span, such as punctuation, joins the previous word unless that has a ruby. */
-function readText(state: ReaderState, text: string): void {
-  const previousWord = state.words[state.words.length - 1]
-  const word = startWord(state, text)
-  if (word?.startMs !== null || !previousWord || previousWord.reading || previousWord.romaji) return
-  previousWord.text += word.text
-  state.words.pop()
+/** Text outside a timed span, such as punctuation, joins the previous word unless either has a ruby. */
+function mergeUntimedWords(words: readonly LyricWord[]): LyricWord[] {
+  const mergedWords: LyricWord[] = []
+  for (const word of words) {
+    const previousWord = word.startMs === null ? mergedWords[mergedWords.length - 1] : undefined
+    if (previousWord && !hasRuby(previousWord) && !hasRuby(word)) previousWord.text += word.text
+    else mergedWords.push(word)
+  }
+  return mergedWords
 }
 
 /** The times of a ruby are on its base, on an enclosing span, or on each syllable of its text. */
@@ -91,12 +93,12 @@ function readChildren(state: ReaderState, parent: XmlElement): void {
       : []
   for (const child of parent.children) {
     if (typeof child === "string") {
-      readText(state, child)
+      startWord(state, child)
       continue
     }
     const { role, ruby } = child.attributes
     if (role && ANNOTATION_ROLES.includes(role)) state.annotations.push(child)
-    else if (child.name === "br") readText(state, " ")
+    else if (child.name === "br") startWord(state, " ")
     else if (ruby === "base" || ruby === "baseContainer") {
       readRubyBase(state, child, rubySyllables.splice(0))
     } else if (parent.attributes.ruby !== "container" || !ruby) readSpan(state, child)
@@ -114,5 +116,6 @@ export function readInlineContent(element: XmlElement): InlineContent {
   const state: ReaderState = { words: [], annotations: [], pendingInterval: undefined }
   readChildren(state, element)
   replaceLineBreaks(state.words)
-  return { text: finishWords(state.words), words: state.words, annotations: state.annotations }
+  const words = mergeUntimedWords(state.words)
+  return { text: finishWords(words), words, annotations: state.annotations }
 }

@@ -4,7 +4,7 @@ import { setMetadataField } from "./metadata"
 import { type LyricMetadata, LyricParseError, type ParsedLyrics } from "./result"
 import { type InlineContent, readInlineContent, readInterval } from "./ttml-content"
 import { createVoiceAllocator } from "./voices"
-import { finishWords, TRANSLATION_SEPARATOR } from "./words"
+import { finishWords, hasRuby, TRANSLATION_SEPARATOR } from "./words"
 import { findElements, getChildElements, getTextContent, parseXml, type XmlElement } from "./xml"
 
 /** A translation or romanization of one line, from the head or from a span of the line. */
@@ -94,7 +94,7 @@ function createLine(element: XmlElement, { text, words }: InlineContent, voice: 
     firstWordStartMs === null
       ? (interval?.startMs ?? null)
       : Math.min(interval?.startMs ?? Infinity, firstWordStartMs)
-  const hasWordData = firstWordStartMs !== null || words.some((word) => word.reading || word.romaji)
+  const hasWordData = firstWordStartMs !== null || words.some(hasRuby)
   return { text, startMs, endMs: interval?.endMs ?? null, voice, words: hasWordData ? words : [] }
 }
 

@@ -28,6 +28,10 @@ export function finishWords(words: readonly LyricWord[]): string {
   return text
 }
 
+export function hasRuby({ reading, romaji }: LyricWord): boolean {
+  return reading !== undefined || romaji !== undefined
+}
+
 /** A word's `reading` must be kana, so ruby text in another script is kept as its romaji. */
 export function setRubyText(word: LyricWord, rubyText: string): void {
   if (KANA_PATTERN.test(rubyText) && !KANJI_PATTERN.test(rubyText)) word.reading = rubyText

@@ -48,6 +48,7 @@ describe("errors", () => {
     ["JSON truncated after a row", '{"l":[{"tx":"red"}\n{"tx"', "damaged_file"],
     ["JSON without quoted keys", '{l:[{tx:"red"}]}', "damaged_file"],
     ["a time that is not a number", '{"l":[{"f":"soon","tx":"red"}]}', "damaged_file"],
+    ["JSON below a comment", '// note\n{"l":[{"tx":"red"}]}', "damaged_file"],
     ["truncated XML", "<tt><body><p>red</p>", "damaged_file"],
     ["deeply nested XML", `<tt>${"<span>".repeat(50_000)}`, "damaged_file"],
     ["other JSON", '{"name":"kite"}', "unsupported_format"],

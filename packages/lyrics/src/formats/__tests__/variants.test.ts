@@ -48,6 +48,7 @@ it.each([
   ["spaces inside tags", song.replace(/[[<:]/g, "$& ").replace(/[\]>:]/g, " $&")],
   ["three-digit fractions", song.replace(/\.\d\d/g, "$&0")],
   ["a title row", `紙の凧 (lyrics)\n\n${song}`],
+  ["a Markdown code fence", ["```lrc", song, "```"].join("\n")],
   ["a DOS end-of-file mark", `${song}\x1a`],
 ])("reads the same song with %s", (_name, text) => {
   expect(parseDocument(text)).toEqual(expectedDocument)

@@ -21,9 +21,11 @@ const IDENTIFIER_KEY_PATTERN = /^[a-z]+[A-Z_]/
 
 // A value may contain brackets, so it ends only at the end of the row or before another tag.
 const BRACKET_TAG_PATTERN = /\[\s*([a-z]\w*)\s*[:：](.*?)\]\s*(?=$|\[\s*\w+\s*[:：])/iy
+/** On Hermes, each match costs time in proportion to the rest of the row. */
+const MAX_TAGS_PER_ROW = 32
 const AT_TAG_PATTERN = /^@\s*([a-z]\w*)\s*=(.*)$/i
 const RUBY_KEY_PATTERN = /^ruby\d*$/
-const OFFSET_PATTERN = /^([+-]?)\s*(\d{1,9}(?:\.\d+)?)?\s*(?:ms)?$/i
+const OFFSET_PATTERN = /^([+-]?)\s*(?:(\d{1,9}(?:\.\d+)?)\s*(?:ms)?)?$/i
 const CREDIT_PATTERN = /^\{\s*(?:"t"\s*:\s*-?\d+\s*,\s*)?"c"\s*:\s*\[.*\}$/i
 const COMMENT_PATTERN = /^\[#[:\s].*\]$/
 
@@ -69,7 +71,9 @@ export function consumeMetadata(row: string, header: LrcHeader): string {
 
   let restIndex = 0
   BRACKET_TAG_PATTERN.lastIndex = 0
-  for (let match = BRACKET_TAG_PATTERN.exec(row); match; match = BRACKET_TAG_PATTERN.exec(row)) {
+  for (let tagCount = 0; tagCount < MAX_TAGS_PER_ROW; tagCount++) {
+    const match = BRACKET_TAG_PATTERN.exec(row)
+    if (!match) break
     const [source, key = "", value = ""] = match
     if (!isBracketKey(key) || !applyTag(header, key.toLowerCase(), value.trim(), -1)) break
     restIndex += source.length

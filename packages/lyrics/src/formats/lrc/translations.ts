@@ -21,14 +21,21 @@ const ROMAJI_SYLLABLE_PATTERN =
 const MIN_ROMAJI_LETTER_SHARE = 0.8
 const MIN_LAYOUT_VOTE_SHARE = 1 / 3
 
-/** Whether `text` is Japanese syllables in Latin letters, apart from words that `original` has. */
-function isRomajiOf(text: string, original: string): boolean {
-  if (hasJapaneseScript(text) || !hasJapaneseScript(original)) return false
+/** Returns the first text that is Japanese syllables in Latin letters, apart from `original`'s words. */
+function findRomaji(lines: readonly { text: string }[], original: string): string | undefined {
+  if (!hasJapaneseScript(original)) return undefined
   const sharedWords = new Set(original.toLowerCase().match(LATIN_WORD_PATTERN))
-  const words = text.toLowerCase().match(LATIN_WORD_PATTERN) ?? []
-  const ownWords = words.filter((word) => !sharedWords.has(word))
-  const romajiWords = ownWords.filter((word) => word.replace(ROMAJI_SYLLABLE_PATTERN, "") === "")
-  return romajiWords.join("").length / ownWords.join("").length >= MIN_ROMAJI_LETTER_SHARE
+  return lines.find(({ text }) => {
+    if (hasJapaneseScript(text)) return false
+    const words = text.toLowerCase().match(LATIN_WORD_PATTERN) ?? []
+    const ownWords = words.filter((word) => !sharedWords.has(word))
+    const romajiWords = ownWords.filter((word) => word.replace(ROMAJI_SYLLABLE_PATTERN, "") === "")
+    return romajiWords.join("").length / ownWords.join("").length >= MIN_ROMAJI_LETTER_SHARE
+  })?.text
+}
+
+function getLines(group: LineGroup): LyricLine[] {
+  return group.map(({ line }) => line)
 }
 
 /** Returns the index of the original among lines with one start time, or -1 without evidence. */
@@ -40,7 +47,7 @@ export function findOriginalIndex(lines: readonly Pick<LyricLine, "text" | "word
   if (original) return lines.indexOf(original)
 
   const kanjiLine = lines.find((line) => KANJI_PATTERN.test(line.text))
-  const hasRomaji = kanjiLine && lines.some((line) => isRomajiOf(line.text, kanjiLine.text))
+  const hasRomaji = kanjiLine && findRomaji(lines, kanjiLine.text)
   return hasRomaji ? lines.indexOf(kanjiLine) : -1
 }
 
@@ -68,7 +75,7 @@ function groupByStartTime(sourceLines: readonly LrcSourceLine[]): LineGroup[] {
 function findUsualOriginalIndex(groups: readonly LineGroup[]): number {
   const votes = groups
     .filter((group) => group.length > 1)
-    .map((group) => (group[0].isSung ? 0 : findOriginalIndex(group.map(({ line }) => line))))
+    .map((group) => (group[0].isSung ? 0 : findOriginalIndex(getLines(group))))
   const voteCounts = [0, 1, 2].map((index) => votes.filter((vote) => vote === index).length)
   const maxVoteCount = Math.max(...voteCounts)
   return maxVoteCount > votes.length * MIN_LAYOUT_VOTE_SHARE ? voteCounts.indexOf(maxVoteCount) : 0
@@ -78,15 +85,14 @@ function findUsualOriginalIndex(groups: readonly LineGroup[]): number {
 function hasRomajiRows(groups: readonly LineGroup[]): boolean {
   const votes = groups.flatMap((group) => {
     const original = group.length > 1 && group.find(({ line }) => hasJapaneseScript(line.text))
-    return original ? [group.some(({ line }) => isRomajiOf(line.text, original.line.text))] : []
+    return original ? [findRomaji(getLines(group), original.line.text)] : []
   })
   return votes.filter(Boolean).length >= votes.length * MIN_LAYOUT_VOTE_SHARE
 }
 
 function selectOriginal(group: LineGroup, usualIndex: number): LrcSourceLine {
   if (group[0].isSung) return group[0]
-  const lines = group.map(({ line }) => line)
-  const candidate = group[findOriginalIndex(lines)]
+  const candidate = group[findOriginalIndex(getLines(group))]
   // Kanji beside romaji is weak evidence: "I see" beside its Chinese translation looks the same.
   const isCertain = candidate && (candidate.line.words[0] || KANA_PATTERN.test(candidate.line.text))
   return (isCertain ? candidate : group[usualIndex]) ?? group[0]
@@ -98,7 +104,7 @@ function mergeGroup(group: LineGroup, usualIndex: number, hasRomaji: boolean): S
   const otherTexts = new Set(group.map((member) => member.line.text))
   otherTexts.delete(line.text)
 
-  const romaji = hasRomaji && [...otherTexts].find((text) => isRomajiOf(text, line.text))
+  const romaji = hasRomaji && findRomaji(getLines(group), line.text)
   if (romaji) {
     line.romaji = romaji
     otherTexts.delete(romaji)
