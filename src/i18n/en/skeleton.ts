@@ -1,0 +1,3 @@
+export const skeleton = {
+  label: "Loading",
+} as const

@@ -1,0 +1,3 @@
+export const skeleton = {
+  label: "読み込み中",
+}
