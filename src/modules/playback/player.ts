@@ -17,7 +17,7 @@ import {
   getClockPositionMs,
 } from "./clock"
 import { PlaylistAdapter, type PlaylistItem } from "./playlist-adapter"
-import { getAdjacentTracks, type QueueDirection, shuffleQueue } from "./queue"
+import { PlayQueue, type QueueDirection } from "./queue"
 import { usePlaybackStore } from "./store"
 
 /** Tracks kept in the native playlist on each side of the current one, for the lock screen. */
@@ -30,24 +30,28 @@ const { getState, setState } = usePlaybackStore
 export class Player {
   private readonly services: Services
   private readonly onPlaylistCreate: (playlist: Playlist) => void
-  private readonly unplayableTrackIds = new Set<string>()
+  private readonly queue: PlayQueue
   private adapter: PlaylistAdapter
-  private playOrder: readonly string[] = []
   private isAutoAdvanceEnabled = true
 
   constructor(services: Services, onPlaylistCreate: (playlist: Playlist) => void) {
     this.services = services
     this.onPlaylistCreate = onPlaylistCreate
+    this.queue = new PlayQueue((trackId) => {
+      const track = getTrack(trackId)
+      return track && checkTrackAvailability(services, track) ? track : undefined
+    })
     this.adapter = this.createAdapter()
     setState(usePlaybackStore.getInitialState())
   }
 
-  /** Makes `trackIds` the queue and selects `trackId`, paused. */
+  /** Makes `trackIds` the queue and loads `trackId`, paused, unless it is the current track. */
   setQueue(trackIds: readonly string[], trackId: string): void {
-    this.unplayableTrackIds.clear()
-    setState({ queueTrackIds: trackIds, isPlaying: false })
-    this.updatePlayOrder(trackId)
-    this.loadTrack(this.getPlayableTrack(trackId) ?? this.findNextTrack(trackId, 1))
+    setState({ queueTrackIds: trackIds })
+    this.resetQueue(trackId)
+    const track = this.queue.getPlayableTrack(trackId)
+    if (track?.id === getState().currentTrackId) this.updatePlaylist()
+    else this.stopAtTrack(track ?? this.queue.getNearestTrack(trackId, 1))
   }
 
   play(): void {
@@ -75,7 +79,7 @@ export class Player {
     if (currentTrackId === null) return
     if (direction === -1 && this.readPositionMs() > RESTART_THRESHOLD_MS) return this.seekTo(0)
 
-    const track = this.findNextTrack(currentTrackId, direction)
+    const track = this.queue.getNearestTrack(currentTrackId, direction)
     if (track && this.adapter.skipToAdjacent(direction, track.id)) this.startTrack(track)
     else this.loadTrack(track)
   }
@@ -102,7 +106,7 @@ export class Player {
     if (settings.speed !== previous.speed) this.adapter.playlist.playbackRate = settings.speed
     const { currentTrackId } = getState()
     const hasShuffleChanged = settings.isShuffleEnabled !== previous.isShuffleEnabled
-    if (hasShuffleChanged && currentTrackId !== null) this.updatePlayOrder(currentTrackId)
+    if (hasShuffleChanged && currentTrackId !== null) this.resetQueue(currentTrackId)
     if (hasShuffleChanged || settings.repeatMode !== previous.repeatMode) this.updatePlaylist()
   }
 
@@ -138,7 +142,7 @@ export class Player {
         setState({ clockAnchor: applyClockSample(getState().clockAnchor, audibleSample) })
       },
       onFinish: () => this.stopAtTrack(this.getCurrentTrack()),
-      onSkip: (trackId) => this.markUnplayable(trackId),
+      onSkip: (trackId) => this.reportDamagedTrack(trackId),
       onError: (trackId) => this.handleError(trackId),
     })
     adapter.playlist.playbackRate = useSettingsStore.getState().speed
@@ -162,20 +166,20 @@ export class Player {
   private handleError(failedTrackId: string | undefined): void {
     this.adapter.dispose()
     this.adapter = this.createAdapter()
-    if (failedTrackId !== undefined) this.markUnplayable(failedTrackId)
+    if (failedTrackId !== undefined) this.reportDamagedTrack(failedTrackId)
     if (failedTrackId === getState().currentTrackId) this.skipUnplayableTrack(failedTrackId)
     else this.loadTrack(this.getCurrentTrack())
   }
 
-  private markUnplayable(trackId: string): void {
-    this.unplayableTrackIds.add(trackId)
+  private reportDamagedTrack(trackId: string): void {
+    this.queue.markDamaged(trackId)
     const track = getTrack(trackId)
     if (track) showErrorToast(i18n.t("playback.unplayable", { title: track.title }))
   }
 
   /** Continues with the next track, or stops at the first one if the queue has ended. */
   private skipUnplayableTrack(trackId: string): void {
-    const nextTrack = this.findNextTrack(trackId, 1)
+    const nextTrack = this.queue.getNearestTrack(trackId, 1)
     if (this.getAdjacentItems(trackId, 1).length > 0) this.loadTrack(nextTrack)
     else this.stopAtTrack(nextTrack)
   }
@@ -201,10 +205,9 @@ export class Player {
     if (getState().isPlaying) this.adapter.play()
   }
 
-  private updatePlayOrder(firstTrackId: string): void {
-    const { queueTrackIds } = getState()
+  private resetQueue(currentTrackId: string): void {
     const { isShuffleEnabled } = useSettingsStore.getState()
-    this.playOrder = isShuffleEnabled ? shuffleQueue(queueTrackIds, firstTrackId) : queueTrackIds
+    this.queue.reset(getState().queueTrackIds, currentTrackId, isShuffleEnabled)
   }
 
   private getCurrentTrack(): Track | undefined {
@@ -212,30 +215,11 @@ export class Player {
     return currentTrackId === null ? undefined : getTrack(currentTrackId)
   }
 
-  private readonly getPlayableTrack = (trackId: string): Track | undefined => {
-    const track = this.unplayableTrackIds.has(trackId) ? undefined : getTrack(trackId)
-    return track && checkTrackAvailability(this.services, track) ? track : undefined
-  }
-
-  private findNextTrack(currentTrackId: string, direction: QueueDirection): Track | undefined {
-    const { playOrder, getPlayableTrack } = this
-    return getAdjacentTracks(playOrder, {
-      currentTrackId,
-      direction,
-      count: 1,
-      isWrapping: true,
-      getPlayableTrack,
-    })[0]
-  }
-
-  private getAdjacentItems(currentTrackId: string, direction: QueueDirection): PlaylistItem[] {
-    return getAdjacentTracks(this.playOrder, {
-      currentTrackId,
-      direction,
-      count: this.isAutoAdvanceEnabled ? PRELOADED_TRACK_COUNT : 0,
-      isWrapping: useSettingsStore.getState().repeatMode !== "off",
-      getPlayableTrack: this.getPlayableTrack,
-    }).map((track) => this.createItem(track))
+  private getAdjacentItems(trackId: string, direction: QueueDirection): PlaylistItem[] {
+    const count = this.isAutoAdvanceEnabled ? PRELOADED_TRACK_COUNT : 0
+    const isWrapping = useSettingsStore.getState().repeatMode !== "off"
+    const tracks = this.queue.getAdjacentTracks(trackId, direction, { count, isWrapping })
+    return tracks.map((track) => this.createItem(track))
   }
 
   private createItem(track: Track): PlaylistItem {

@@ -1,3 +1,4 @@
+import { isEqual } from "es-toolkit/predicate"
 import type { AudioMetadata } from "expo-audio"
 
 import type { AudioEngine, Playlist, PlaylistStatus } from "@/services/audio-engine"
@@ -117,6 +118,7 @@ export class PlaylistAdapter {
   }
 
   setMetadata(metadata: AudioMetadata): void {
+    if (isEqual(metadata, this.metadata)) return
     this.metadata = metadata
     if (this.isOnLockScreen) this.playlist.updateLockScreenMetadata(metadata)
   }
