@@ -1,5 +1,5 @@
 import { hasTimedWords, type LyricLine } from "../model"
-import type { TimedSpan, TimeInterval } from "./progress"
+import { findNextTimeIndex, type TimedSpan, type TimeInterval } from "./progress"
 
 /** The longest fill of a line's last word that has no end tag. */
 const MAX_LAST_WORD_DURATION_MS = 4000
@@ -22,8 +22,16 @@ export interface InterludeRow {
 
 export type TimelineRow = LineRow | InterludeRow
 
+function findNextStartMs(leadStartsMs: readonly number[], timeMs: number): number {
+  return leadStartsMs[findNextTimeIndex(leadStartsMs, timeMs)] ?? Infinity
+}
+
 /** An untimed word extends the span of the timed word before it. */
-function createSpans(line: LyricLine, lineStartMs: number, nextLineStartMs: number): TimedSpan[] {
+function createSpans(
+  line: LyricLine,
+  lineStartMs: number,
+  leadStartsMs: readonly number[]
+): TimedSpan[] {
   const openSpans: (Omit<TimedSpan, "endMs"> & { endMs: number | null })[] = []
   let startOffset = 0
   for (const word of line.words) {
@@ -44,20 +52,27 @@ function createSpans(line: LyricLine, lineStartMs: number, nextLineStartMs: numb
   }
 
   return openSpans.map((span, index) => {
-    const limitMs = nextLineStartMs > span.startMs ? nextLineStartMs : Infinity
+    const limitMs = findNextStartMs(leadStartsMs, span.startMs)
     const lastWordEndMs = line.endMs ?? Math.min(limitMs, span.startMs + MAX_LAST_WORD_DURATION_MS)
     return { ...span, endMs: span.endMs ?? openSpans[index + 1]?.startMs ?? lastWordEndMs }
   })
 }
 
-function createLineRow(line: LyricLine, lineIndex: number, nextLineStartMs: number): LineRow {
+function createLineRow(
+  line: LyricLine,
+  lineIndex: number,
+  leadStartsMs: readonly number[]
+): LineRow {
   const row: LineRow = { kind: "line", lineIndex, line, interval: null, spans: [] }
   const { startMs } = line
   if (startMs === null) return row
   if (!hasTimedWords(line))
-    return { ...row, interval: { startMs, endMs: line.endMs ?? nextLineStartMs } }
+    return {
+      ...row,
+      interval: { startMs, endMs: line.endMs ?? findNextStartMs(leadStartsMs, startMs) },
+    }
 
-  const spans = createSpans(line, startMs, nextLineStartMs)
+  const spans = createSpans(line, startMs, leadStartsMs)
   const endMs = Math.max(line.endMs ?? startMs, ...spans.map((span) => span.endMs))
   return { ...row, spans, interval: { startMs, endMs } }
 }
@@ -65,11 +80,7 @@ function createLineRow(line: LyricLine, lineIndex: number, nextLineStartMs: numb
 /** Neither a background line nor a line with the same start ends the line before it. */
 function createLineRows(lines: readonly LyricLine[]): LineRow[] {
   const leadStartsMs = lines.flatMap((line) => (line.isBackground ? [] : (line.startMs ?? [])))
-  let nextIndex = 0
-  return lines.map((line, lineIndex) => {
-    while ((leadStartsMs[nextIndex] ?? Infinity) <= (line.startMs ?? -1)) nextIndex += 1
-    return createLineRow(line, lineIndex, leadStartsMs[nextIndex] ?? Infinity)
-  })
+  return lines.map((line, lineIndex) => createLineRow(line, lineIndex, leadStartsMs))
 }
 
 /** Derives the missing end times of `lines`, and adds a row for each long gap between them. */

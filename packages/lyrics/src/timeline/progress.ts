@@ -32,8 +32,8 @@ export function getSungOffset(spans: readonly TimedSpan[], timeMs: number): numb
   return sungOffset
 }
 
-/** Returns the last of the ascending `timesMs` that is at most `timeMs`, or -1. */
-export function findLatestTimeMs(timesMs: readonly number[], timeMs: number): number {
+/** Returns the index of the first of the ascending `timesMs` that is after `timeMs`. */
+export function findNextTimeIndex(timesMs: readonly number[], timeMs: number): number {
   "worklet"
   let lowIndex = 0
   let highIndex = timesMs.length
@@ -42,5 +42,5 @@ export function findLatestTimeMs(timesMs: readonly number[], timeMs: number): nu
     if ((timesMs[middleIndex] ?? Infinity) <= timeMs) lowIndex = middleIndex + 1
     else highIndex = middleIndex
   }
-  return timesMs[lowIndex - 1] ?? -1
+  return lowIndex
 }

@@ -1,4 +1,4 @@
-import { findLatestTimeMs, getPhaseChangeTimesMs, type TimelineRow } from "@utaori/lyrics/timeline"
+import { findNextTimeIndex, getPhaseChangeTimesMs, type TimelineRow } from "@utaori/lyrics/timeline"
 import { useMemo } from "react"
 import type { DerivedValue } from "react-native-reanimated"
 
@@ -15,6 +15,6 @@ export function usePhaseTimeMs(
   const changeTimesMs = useMemo(() => getPhaseChangeTimesMs(rows), [rows])
   return useReactiveNumber(() => {
     "worklet"
-    return findLatestTimeMs(changeTimesMs, displayTimeMs.get())
+    return changeTimesMs[findNextTimeIndex(changeTimesMs, displayTimeMs.get()) - 1] ?? -1
   })
 }
