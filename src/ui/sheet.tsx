@@ -22,11 +22,19 @@ interface SheetProps {
   listRef?: ComponentProps<typeof BottomSheet>["scrollableRef"]
   /** When false, a close button replaces the drag gesture. */
   isDraggable?: boolean
+  /** When false, only `dismissSheet` closes the sheet, so that a stray tap loses no typed text. */
+  isDismissible?: boolean
   children: ReactNode
 }
 
 /** The frame of a sheet that `showSheet` opens. It fits its content, and scrolls when too tall. */
-export function Sheet({ title, listRef, isDraggable = true, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  listRef,
+  isDraggable = true,
+  isDismissible = true,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation()
   const { theme } = useUniwind()
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null)
@@ -37,6 +45,7 @@ export function Sheet({ title, listRef, isDraggable = true, children }: SheetPro
       ref={openSheetRef}
       initialDetentIndex={0}
       cornerRadius={32}
+      dismissible={isDismissible}
       draggable={isDraggable}
       grabber={isDraggable}
       grabberOptions={{ color: "#8e8e9380", adaptive: false }}

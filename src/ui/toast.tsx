@@ -10,8 +10,24 @@ export function showToast(label: string, description?: string): void {
   lastToastStore.setState({ options: { label, description } })
 }
 
-export function showErrorToast(label: string, description?: string): void {
-  lastToastStore.setState({ options: { label, description, variant: "danger", duration: 6000 } })
+export function showErrorToast(
+  label: string,
+  description?: string,
+  action?: { label: string; onPress: () => void }
+): void {
+  lastToastStore.setState({
+    options: {
+      label,
+      description,
+      variant: "danger",
+      duration: 6000,
+      actionLabel: action?.label,
+      onActionPress({ hide }) {
+        hide()
+        action?.onPress()
+      },
+    },
+  })
 }
 
 /** Shows an error toast if `action` rejects. Event handlers pass their promises here. */

@@ -1,8 +1,9 @@
 import { useQuery } from "@tanstack/react-query"
 
-import type { Track } from "@/modules/tracks/schema"
 import { useServices } from "@/services/services"
 import { type ColorPair, darkenForBackdrop, getPlaceholderColors } from "@/ui/colors"
+
+import type { Track } from "./schema"
 
 const LOADING_COLORS: ColorPair = ["#27272a", "#18181b"]
 
