@@ -11,7 +11,7 @@ export interface LyricWord {
   startMs: number | null
   /** Null unless the source states it. The timeline derives missing end times. */
   endMs: number | null
-  /** Kana for the whole of `text`. */
+  /** Kana for the whole of `text`. Empty when the previous word's reading covers this word too. */
   reading?: string
   romaji?: string
   isReadingGenerated?: boolean
