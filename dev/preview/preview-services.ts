@@ -6,6 +6,7 @@ import { getImageColors } from "@/services/image-colors"
 import type { Services } from "@/services/services"
 
 import { createFakeEqualizer } from "../stand-ins/fake-equalizer"
+import { createBrowserAssetOpener } from "./browser-assets"
 import { browserAudioEngine } from "./browser-audio-engine"
 import { createBrowserFileStore } from "./browser-file-store"
 
@@ -17,6 +18,7 @@ export async function createPreviewServices(): Promise<Services> {
     audioEngine: browserAudioEngine,
     equalizer: createFakeEqualizer(),
     getAssetUri,
+    openAsset: createBrowserAssetOpener(),
     getImageColors,
   }
 }

@@ -4,6 +4,7 @@ import { createFakeAudioEngine } from "../stand-ins/fake-audio-engine"
 import { createFakeEqualizer } from "../stand-ins/fake-equalizer"
 import { createInMemoryFileStore } from "../stand-ins/in-memory-file-store"
 import { createInMemoryStorage } from "../stand-ins/in-memory-storage"
+import { openProjectAsset } from "./project-assets"
 
 /** Reads a file by its path from the repository root. */
 export function readProjectFile(path: string) {
@@ -39,6 +40,7 @@ export function createTestServices(platform: "ios" | "android" = "ios") {
     equalizer: createFakeEqualizer(),
     getAssetUri: async (name: string) =>
       addExternalFile(`file:///bundle/${name}`, readProjectFile(`assets/${name}`)),
+    openAsset: openProjectAsset,
     getImageColors: async (): Promise<[string, string]> => ["#3355cc", "#112266"],
   }
 }

@@ -6,6 +6,7 @@ import { getAssetUri } from "./bundled-assets"
 import { expoFileStore } from "./expo-file-store"
 import { expoFilePicker } from "./file-picker"
 import { getImageColors } from "./image-colors"
+import { openAsset } from "./open-asset"
 import type { Services } from "./services"
 
 export function createDeviceServices(): Services {
@@ -16,6 +17,7 @@ export function createDeviceServices(): Services {
     audioEngine: expoAudioEngine,
     equalizer: createNativeEqualizer(),
     getAssetUri,
+    openAsset,
     getImageColors,
   }
 }

@@ -1,3 +1,4 @@
+import type { ByteSource } from "@utaori/japanese"
 import { createContext } from "react"
 
 import { useRequiredContext } from "@/lib/use-required-context"
@@ -18,6 +19,8 @@ export interface Services {
   equalizer: Equalizer
   /** Resolves to a URI that `fileStore` can read. */
   getAssetUri: (name: BundledAssetName) => Promise<string>
+  /** Opens an asset for synchronous reads by byte range. Garbage collection closes it. */
+  openAsset: (name: BundledAssetName) => Promise<ByteSource>
   /** Resolves to two prominent colors of the image. */
   getImageColors: (imageUri: string) => Promise<[string, string]>
 }

@@ -1,15 +1,15 @@
 import { useKeepAwake } from "expo-keep-awake"
+import { LinearGradient } from "expo-linear-gradient"
 import { useIsFocused } from "expo-router"
 import type { ReactElement } from "react"
 import type { DerivedValue } from "react-native-reanimated"
 
+import { useLineAppearance } from "@/modules/dictionary/use-line-appearance"
 import { LyricPane } from "@/modules/lyrics/pane/lyric-pane"
-import { LYRIC_FONT_SIZES } from "@/modules/lyrics/pane/pane-options"
 import type { Lyric } from "@/modules/lyrics/schema"
 import { usePlayer } from "@/modules/playback/player-context"
 import { useIsPlaying } from "@/modules/playback/store"
 import { useDisplayTimeMs, useEffectiveOffsetMs } from "@/modules/playback/use-playback-time"
-import { useSetting } from "@/modules/settings-store/use-setting"
 import type { Track } from "@/modules/tracks/schema"
 import type { ColorPair } from "@/ui/colors"
 import { useIsSheetOpen } from "@/ui/sheet-store"
@@ -40,8 +40,8 @@ export function LyricsView({
   const isSheetOpen = useIsSheetOpen()
   const offsetMs = useEffectiveOffsetMs(track)
   const displayTimeMs = useDisplayTimeMs(positionMs, offsetMs)
-  const [lyricSize] = useSetting("lyricSize")
-  const [showTranslation] = useSetting("showTranslation")
+  const appearance = useLineAppearance(lyric.language)
+  if (!appearance) return <LinearGradient colors={backgroundColors} style={{ flex: 1 }} />
 
   return (
     <>
@@ -49,7 +49,7 @@ export function LyricsView({
       <LyricPane
         lines={lyric.lines}
         displayTimeMs={displayTimeMs}
-        appearance={{ fontSize: LYRIC_FONT_SIZES[lyricSize], showTranslation }}
+        appearance={appearance}
         backgroundColors={backgroundColors}
         isFollowingPaused={isSheetOpen || !isFocused}
         onSeek={(lineStartMs) => player.seekTo(lineStartMs - offsetMs)}
