@@ -9,12 +9,14 @@ import { createFakeEqualizer } from "../stand-ins/fake-equalizer"
 import { createBrowserAssetOpener } from "./browser-assets"
 import { browserAudioEngine } from "./browser-audio-engine"
 import { createBrowserFileStore } from "./browser-file-store"
+import { browserShareSheet } from "./browser-share-sheet"
 
 export async function createPreviewServices(): Promise<Services> {
   return {
     storage: AsyncStorage,
     fileStore: await createBrowserFileStore(),
     filePicker: expoFilePicker,
+    shareSheet: browserShareSheet,
     audioEngine: browserAudioEngine,
     equalizer: createFakeEqualizer(),
     getAssetUri,

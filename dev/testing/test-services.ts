@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs"
 
 import { createFakeAudioEngine } from "../stand-ins/fake-audio-engine"
 import { createFakeEqualizer } from "../stand-ins/fake-equalizer"
+import { createFakeShareSheet } from "../stand-ins/fake-share-sheet"
 import { createInMemoryFileStore } from "../stand-ins/in-memory-file-store"
 import { createInMemoryStorage } from "../stand-ins/in-memory-storage"
 import { openProjectAsset } from "./project-assets"
@@ -36,6 +37,7 @@ export function createTestServices(platform: "ios" | "android" = "ios") {
     storage: createInMemoryStorage(),
     fileStore,
     filePicker,
+    shareSheet: createFakeShareSheet(),
     audioEngine: createFakeAudioEngine(platform),
     equalizer: createFakeEqualizer(),
     getAssetUri: async (name: string) =>

@@ -8,12 +8,14 @@ import { expoFilePicker } from "./file-picker"
 import { getImageColors } from "./image-colors"
 import { openAsset } from "./open-asset"
 import type { Services } from "./services"
+import { expoShareSheet } from "./share-sheet"
 
 export function createDeviceServices(): Services {
   return {
     storage: AsyncStorage,
     fileStore: expoFileStore,
     filePicker: expoFilePicker,
+    shareSheet: expoShareSheet,
     audioEngine: expoAudioEngine,
     equalizer: createNativeEqualizer(),
     getAssetUri,

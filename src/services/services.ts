@@ -9,12 +9,14 @@ import type { BundledAssetName } from "./bundled-assets"
 import type { FilePicker } from "./file-picker"
 import type { FileStore } from "./file-store"
 import type { KeyValueStorage } from "./key-value-storage"
+import type { ShareSheet } from "./share-sheet"
 
 /** Everything that the app needs from the device. The entry point supplies it. */
 export interface Services {
   storage: KeyValueStorage
   fileStore: FileStore
   filePicker: FilePicker
+  shareSheet: ShareSheet
   audioEngine: AudioEngine
   equalizer: Equalizer
   /** Resolves to a URI that `fileStore` can read. */

@@ -1,0 +1,21 @@
+import { Directory, File, Paths } from "expo-file-system"
+import { shareAsync } from "expo-sharing"
+
+export interface ShareSheet {
+  /**
+   * Offers a file that consists of `chunks`. `fileName` must contain no path separator. Resolves
+   * when the sheet closes; neither platform reports whether the user chose a destination.
+   */
+  shareFile(fileName: string, chunks: readonly Uint8Array[]): Promise<void>
+}
+
+export const expoShareSheet: ShareSheet = {
+  async shareFile(fileName, chunks) {
+    // The file stays in the cache, because an Android app can read it after the sheet has closed.
+    const file = new File(new Directory(Paths.cache, "shared"), fileName)
+    file.create({ intermediates: true, overwrite: true })
+    for (const chunk of chunks) await file.write(chunk, { append: true })
+    // No mimeType: iOS would append that type's extension, as in "song.lrc.txt".
+    await shareAsync(file.uri)
+  },
+}
