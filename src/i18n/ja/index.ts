@@ -1,6 +1,7 @@
 export { app } from "./app"
 export { common } from "./common"
 export { equalizer } from "./equalizer"
+export * from "./lyric-files"
 export { lyricPane } from "./lyric-pane"
 export { nowPlaying } from "./now-playing"
 export { online } from "./online"

@@ -1,24 +1,33 @@
 import { createId } from "@paralleldrive/cuid2"
 import { getLyricTiming, type LyricDocument } from "@utaori/lyrics"
+import type { LyricFileFormat } from "@utaori/lyrics/formats"
 
 import { queryClient } from "@/lib/query-client"
 import { updateTrack } from "@/modules/tracks/actions"
+import type { Track } from "@/modules/tracks/schema"
+import { getTrack } from "@/modules/tracks/store"
 import type { Services } from "@/services/services"
 
 import { getLyricQueryKey } from "./queries"
-import { writeLyric } from "./repository"
+import { readTrackLyrics, removeLyric, writeLyric } from "./repository"
 import type { Lyric } from "./schema"
 
 type LyricOrigin = Pick<Lyric, "source" | "format" | "remoteId">
 
+/** Of the two stored formats, only ALRC holds everything that TTML can. */
+export function getStoredFormat(format: LyricFileFormat): Lyric["format"] {
+  return format === "alrc" || format === "ttml" ? "alrc" : "lrc"
+}
+
 export function createLyric(
   trackId: string,
   { language, lines }: LyricDocument,
-  origin: LyricOrigin
+  origin: LyricOrigin,
+  id: string = createId()
 ): Lyric {
   return {
     ...origin,
-    id: createId(),
+    id,
     trackId,
     timing: getLyricTiming(lines),
     language,
@@ -27,10 +36,43 @@ export function createLyric(
   }
 }
 
-/** Stores `lyric` and makes it its track's active version. Other versions are kept. */
-export async function saveActiveLyric(services: Services, lyric: Lyric): Promise<void> {
+/** Returns the fields of a track whose active version is `lyric`, or that has no lyrics. */
+export function getActiveLyricFields(
+  lyric: Pick<Lyric, "id" | "timing"> | undefined
+): Pick<Track, "activeLyricId" | "lyricTiming"> {
+  return { activeLyricId: lyric?.id ?? null, lyricTiming: lyric?.timing ?? "none" }
+}
+
+/**
+ * Stores `lyric` and makes it its track's active version. Other versions are kept.
+ * `trackChanges` are applied in the same write as the activation.
+ */
+export async function saveActiveLyric(
+  services: Services,
+  lyric: Lyric,
+  trackChanges: Partial<Track> = {}
+): Promise<void> {
   // The lyric is written first, so that activeLyricId never refers to a missing record.
   await writeLyric(services.storage, lyric)
   queryClient.setQueryData(getLyricQueryKey(lyric.trackId, lyric.id), lyric)
-  await updateTrack(services, lyric.trackId, { activeLyricId: lyric.id, lyricTiming: lyric.timing })
+  await updateTrack(services, lyric.trackId, { ...trackChanges, ...getActiveLyricFields(lyric) })
+}
+
+export function restoreLyricVersion(services: Services, lyric: Lyric): Promise<void> {
+  queryClient.setQueryData(getLyricQueryKey(lyric.trackId, lyric.id), lyric)
+  return updateTrack(services, lyric.trackId, getActiveLyricFields(lyric))
+}
+
+/** If the version is active, the newest readable one of the others replaces it. */
+export async function deleteLyricVersion(
+  services: Services,
+  trackId: string,
+  lyricId: string
+): Promise<void> {
+  if (getTrack(trackId)?.activeLyricId === lyricId) {
+    const { lyrics } = await readTrackLyrics(services.storage, trackId)
+    const replacement = lyrics.find((lyric) => lyric.id !== lyricId)
+    await updateTrack(services, trackId, getActiveLyricFields(replacement))
+  }
+  await removeLyric(services.storage, trackId, lyricId)
 }

@@ -1,3 +1,4 @@
+import FileImportIcon from "@hugeicons/core-free-icons/FileImportIcon"
 import GlobalSearchIcon from "@hugeicons/core-free-icons/GlobalSearchIcon"
 import KeyboardIcon from "@hugeicons/core-free-icons/KeyboardIcon"
 import type { IconSvgElement } from "@hugeicons/react-native"
@@ -6,7 +7,9 @@ import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 
 import { openEditor, openOnlineSearch } from "@/lib/navigation"
+import { pickAndImportLyrics } from "@/modules/lyrics/import-lyrics"
 import type { Track } from "@/modules/tracks/schema"
+import { useServices } from "@/services/services"
 import { Icon } from "@/ui/icon"
 import { Text } from "@/ui/text"
 
@@ -39,12 +42,18 @@ export function NoLyricsActions({
   isUnreadable: boolean
 }): ReactElement {
   const { t } = useTranslation()
+  const services = useServices()
   return (
     <View className="gap-3 px-6 pb-2">
       <Text className="text-center text-sm text-foreground/70">
         {t(isUnreadable ? "nowPlaying.unreadableLyrics" : "nowPlaying.noLyrics")}
       </Text>
       <View className="flex-row gap-2">
+        <ActionTile
+          icon={FileImportIcon}
+          label={t("common.importLyrics")}
+          onPress={() => pickAndImportLyrics(services, track)}
+        />
         <ActionTile
           icon={GlobalSearchIcon}
           label={t("common.findOnline")}

@@ -6,6 +6,11 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 import { openEditor, openOnlineSearch } from "@/lib/navigation"
+import {
+  ExportLyricsRow,
+  ImportLyricsRow,
+  LyricVersionsRow,
+} from "@/modules/lyrics/ui/lyric-menu-rows"
 import type { Track } from "@/modules/tracks/schema"
 import { TrackSheetHeader } from "@/modules/tracks/ui/track-sheet-header"
 import { MenuRow } from "@/ui/menu-row"
@@ -21,6 +26,8 @@ export function PlayerMenuSheet({ track }: { track: Track }): ReactElement {
         label={t("common.editTiming")}
         onPress={() => openEditor(track.id)}
       />
+      <ImportLyricsRow track={track} />
+      <ExportLyricsRow track={track} />
       <MenuRow
         icon={GlobalSearchIcon}
         label={t("common.findOnline")}
@@ -31,6 +38,7 @@ export function PlayerMenuSheet({ track }: { track: Track }): ReactElement {
         label={t("syncOffset.title")}
         onPress={() => router.push("/sync-offset")}
       />
+      <LyricVersionsRow track={track} />
     </Sheet>
   )
 }

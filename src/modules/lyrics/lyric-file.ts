@@ -1,0 +1,75 @@
+import { type LyricDocument, MAX_LYRIC_FILE_BYTES } from "@utaori/lyrics"
+import { type LyricErrorCode, type LyricParseResult, parseLyricFile } from "@utaori/lyrics/formats"
+
+import { RecordTooLargeError } from "@/lib/record-storage"
+import type { Track } from "@/modules/tracks/schema"
+import { getTrack } from "@/modules/tracks/store"
+import { FileTooLargeError, readFileBytes } from "@/services/file-store"
+import type { Services } from "@/services/services"
+
+import { createLyric, getStoredFormat, saveActiveLyric } from "./versions"
+
+export type ImportErrorCode =
+  | LyricErrorCode
+  | "read_failed"
+  | "record_too_large"
+  | "track_missing"
+  | "write_failed"
+
+export type ParsedLyricFile = Extract<LyricParseResult, { ok: true }>
+
+interface ImportFailure {
+  ok: false
+  error: { code: ImportErrorCode }
+}
+
+const FILE_EXTENSION_PATTERN = /\.[^.]+$/
+
+function createFailure(code: ImportErrorCode): ImportFailure {
+  return { ok: false, error: { code } }
+}
+
+/** Checks the size first, so that a large file that was picked by mistake is never read. */
+export async function readLyricFile(
+  { fileStore }: Services,
+  uri: string
+): Promise<{ ok: true; bytes: Uint8Array } | ImportFailure> {
+  try {
+    return { ok: true, bytes: await readFileBytes(fileStore, uri, MAX_LYRIC_FILE_BYTES) }
+  } catch (error) {
+    return createFailure(error instanceof FileTooLargeError ? "file_too_large" : "read_failed")
+  }
+}
+
+/** A track without tags has no artist, and its file name as its title. */
+function getMissingTags(track: Track, { title, artist, album }: LyricDocument): Partial<Track> {
+  if (track.artist !== "") return {}
+  const fileStem = track.originalFileName.replace(FILE_EXTENSION_PATTERN, "")
+  const hasFallbackTitle = track.title.normalize().trim() === fileStem.normalize().trim()
+  return {
+    title: hasFallbackTitle && title ? title : track.title,
+    artist: artist ?? "",
+    album: track.album ?? album ?? null,
+  }
+}
+
+/** Parses `bytes` and adds them as the track's active version. A failure leaves the track as it was. */
+export async function importLyricFile(
+  services: Services,
+  trackId: string,
+  bytes: Uint8Array
+): Promise<ParsedLyricFile | ImportFailure> {
+  const track = getTrack(trackId)
+  if (!track) return createFailure("track_missing")
+  const result = parseLyricFile(bytes, { durationMs: track.durationMs })
+  if (!result.ok) return result
+
+  const format = getStoredFormat(result.format)
+  const lyric = createLyric(trackId, result.document, { source: "imported", format })
+  try {
+    await saveActiveLyric(services, lyric, getMissingTags(track, result.document))
+    return result
+  } catch (error) {
+    return createFailure(error instanceof RecordTooLargeError ? "record_too_large" : "write_failed")
+  }
+}
