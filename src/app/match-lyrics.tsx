@@ -1,0 +1,1 @@
+export { MatchLyricsScreen as default } from "@/modules/library/lyric-matching/ui/match-lyrics-screen"
