@@ -23,7 +23,6 @@ export default defineConfig({
         test: {
           name: "server",
           include: ["{server,dev/api}/**/*.test.ts"],
-          globalSetup: "server/src/__tests__/support/check-postgres.ts",
           hookTimeout: 60_000,
           testTimeout: 60_000,
         },

@@ -63,9 +63,9 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await Promise.all(startedServers.map((server) => server.stop()))
-  await providerServer.stop()
-  await database.$client.end()
-  await temporaryDatabase.drop()
+  await providerServer?.stop()
+  await database?.$client.end()
+  await temporaryDatabase?.drop()
 })
 
 it("completes a sign-in that spans two server processes", async () => {
