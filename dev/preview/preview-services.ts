@@ -10,6 +10,7 @@ import { createBrowserAssetOpener } from "./browser-assets"
 import { browserAudioEngine } from "./browser-audio-engine"
 import { createBrowserFileStore } from "./browser-file-store"
 import { browserShareSheet } from "./browser-share-sheet"
+import { BrowserWebPage } from "./browser-web-page"
 
 export async function createPreviewServices(): Promise<Services> {
   return {
@@ -19,6 +20,7 @@ export async function createPreviewServices(): Promise<Services> {
     shareSheet: browserShareSheet,
     audioEngine: browserAudioEngine,
     equalizer: createFakeEqualizer(),
+    WebPage: BrowserWebPage,
     getAssetUri,
     openAsset: createBrowserAssetOpener(),
     getImageColors,

@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs"
 import { createFakeAudioEngine } from "../stand-ins/fake-audio-engine"
 import { createFakeEqualizer } from "../stand-ins/fake-equalizer"
 import { createFakeShareSheet } from "../stand-ins/fake-share-sheet"
+import { FakeWebPage } from "../stand-ins/fake-web-page"
 import { createInMemoryFileStore } from "../stand-ins/in-memory-file-store"
 import { createInMemoryStorage } from "../stand-ins/in-memory-storage"
 import { openProjectAsset } from "./project-assets"
@@ -40,6 +41,7 @@ export function createTestServices(platform: "ios" | "android" = "ios") {
     shareSheet: createFakeShareSheet(),
     audioEngine: createFakeAudioEngine(platform),
     equalizer: createFakeEqualizer(),
+    WebPage: FakeWebPage,
     getAssetUri: async (name: string) =>
       addExternalFile(`file:///bundle/${name}`, readProjectFile(`assets/${name}`)),
     openAsset: openProjectAsset,

@@ -9,6 +9,7 @@ import { getImageColors } from "./image-colors"
 import { openAsset } from "./open-asset"
 import type { Services } from "./services"
 import { expoShareSheet } from "./share-sheet"
+import { NativeWebPage } from "./web-page"
 
 export function createDeviceServices(): Services {
   return {
@@ -18,6 +19,7 @@ export function createDeviceServices(): Services {
     shareSheet: expoShareSheet,
     audioEngine: expoAudioEngine,
     equalizer: createNativeEqualizer(),
+    WebPage: NativeWebPage,
     getAssetUri,
     openAsset,
     getImageColors,

@@ -1,5 +1,5 @@
 import type { ByteSource } from "@utaori/japanese"
-import { createContext } from "react"
+import { type ComponentType, createContext } from "react"
 
 import { useRequiredContext } from "@/lib/use-required-context"
 
@@ -10,6 +10,7 @@ import type { FilePicker } from "./file-picker"
 import type { FileStore } from "./file-store"
 import type { KeyValueStorage } from "./key-value-storage"
 import type { ShareSheet } from "./share-sheet"
+import type { WebPageProps } from "./web-page"
 
 /** Everything that the app needs from the device. The entry point supplies it. */
 export interface Services {
@@ -19,6 +20,7 @@ export interface Services {
   shareSheet: ShareSheet
   audioEngine: AudioEngine
   equalizer: Equalizer
+  WebPage: ComponentType<WebPageProps>
   /** Resolves to a URI that `fileStore` can read. */
   getAssetUri: (name: BundledAssetName) => Promise<string>
   /** Opens an asset for synchronous reads by byte range. Garbage collection closes it. */
