@@ -14,10 +14,13 @@ import { BrowserWebPage } from "./browser-web-page"
 
 export async function createPreviewServices(): Promise<Services> {
   return {
+    // Chromium plays the same formats as Android, and its picker makes no copies either.
+    platform: "android",
     storage: AsyncStorage,
     fileStore: await createBrowserFileStore(),
-    filePicker: expoFilePicker,
     shareSheet: browserShareSheet,
+    // By default the browser's picker reads every file into a base64 string.
+    filePicker: { pickFiles: (options) => expoFilePicker.pickFiles({ ...options, base64: false }) },
     audioEngine: browserAudioEngine,
     equalizer: createFakeEqualizer(),
     WebPage: BrowserWebPage,

@@ -35,6 +35,7 @@ export function createTestServices(platform: "ios" | "android" = "ios") {
   }
 
   return {
+    platform,
     storage: createInMemoryStorage(),
     fileStore,
     filePicker,

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
+import { Platform } from "react-native"
 
 import { createNativeEqualizer } from "../../modules/equalizer"
 import { expoAudioEngine } from "./audio-engine"
@@ -13,6 +14,7 @@ import { NativeWebPage } from "./web-page"
 
 export function createDeviceServices(): Services {
   return {
+    platform: Platform.OS === "ios" ? "ios" : "android",
     storage: AsyncStorage,
     fileStore: expoFileStore,
     filePicker: expoFilePicker,

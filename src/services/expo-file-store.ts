@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system"
 
+import { excludeFromBackup } from "../../modules/backup-exclusion"
 import type { FileStore } from "./file-store"
 
 function getFile(path: string): File {
@@ -12,12 +13,25 @@ function prepareDestination(path: string): File {
   return file
 }
 
+async function deleteIfExists(file: File): Promise<void> {
+  if (file.exists) file.delete()
+}
+
 export const expoFileStore: FileStore = {
   getUri: (path) => getFile(path).uri,
   hasFile: (path) => getFile(path).exists,
   listFiles(directoryPath) {
+    // Directory.list would create a native object and parse several URLs for each file.
+    const { files } = new Directory(Paths.document, directoryPath).info()
+    return (files ?? []).map((fileName) => `${directoryPath}/${fileName}`)
+  },
+  getSizeBytes: async (uri) => new File(uri).size ?? 0,
+  computeDigest: async (uri) => new File(uri).digest("SHA-256"),
+  getFreeSpaceBytes: async () => Paths.availableDiskSpace,
+  async excludeFromBackup(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath)
-    return directory.exists ? directory.list().map((file) => `${directoryPath}/${file.name}`) : []
+    directory.create({ intermediates: true, idempotent: true })
+    await excludeFromBackup(directory.uri)
   },
   async openReader(uri) {
     const file = new File(uri)
@@ -37,8 +51,18 @@ export const expoFileStore: FileStore = {
   async writeFile(path, bytes) {
     await prepareDestination(path).write(bytes)
   },
-  async deleteFile(path) {
-    const file = getFile(path)
-    if (file.exists) file.delete()
+  async moveFile(sourceUri, path) {
+    await new File(sourceUri).move(prepareDestination(path), { overwrite: true })
   },
+  async appendFile(path, bytes) {
+    // On Android, File.write ignores a short write to a nearly full disk. A handle reports it.
+    const handle = getFile(path).open(FileMode.Append)
+    try {
+      await handle.writeBytes(bytes)
+    } finally {
+      handle.close()
+    }
+  },
+  deleteFile: async (path) => deleteIfExists(getFile(path)),
+  deleteExternalFile: async (uri) => deleteIfExists(new File(uri)),
 }

@@ -14,13 +14,26 @@ export interface FileStore {
   hasFile(path: string): boolean
   /** Returns the paths of the files in `directory`, or none if it does not exist. */
   listFiles(directory: string): string[]
+  /** Resolves to 0 if the file's provider does not report a size. */
+  getSizeBytes(uri: string): Promise<number>
+  /** Resolves to the SHA-256 digest in hexadecimal, without reading the file into memory. */
+  computeDigest(uri: string): Promise<string>
+  getFreeSpaceBytes(): Promise<number>
   openReader(uri: string): Promise<FileReader>
+  /** Creates `directory` if it is absent, and keeps its contents out of the system's backups. */
+  excludeFromBackup(directory: string): Promise<void>
   /** Creates the parent directory and overwrites an existing file. */
   copyFile(sourceUri: string, path: string): Promise<void>
   /** Creates the parent directory and overwrites an existing file. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>
+  /** Creates the parent directory and overwrites an existing file. */
+  moveFile(sourceUri: string, path: string): Promise<void>
+  /** The file must exist. */
+  appendFile(path: string, bytes: Uint8Array): Promise<void>
   /** Does nothing if the file does not exist. */
   deleteFile(path: string): Promise<void>
+  /** Like `deleteFile`, for a file outside the documents directory, such as a picker's copy. */
+  deleteExternalFile(uri: string): Promise<void>
 }
 
 export class FileTooLargeError extends Error {}

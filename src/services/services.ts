@@ -14,6 +14,8 @@ import type { WebPageProps } from "./web-page"
 
 /** Everything that the app needs from the device. The entry point supplies it. */
 export interface Services {
+  /** Decides which audio formats play, and how picked files are stored. */
+  platform: "ios" | "android"
   storage: KeyValueStorage
   fileStore: FileStore
   filePicker: FilePicker
