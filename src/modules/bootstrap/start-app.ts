@@ -3,7 +3,8 @@ import { installSampleTrack } from "@/modules/library/sample-track"
 import { Player } from "@/modules/playback/player"
 import { startPlaybackSession } from "@/modules/playback/session"
 import { loadSettings } from "@/modules/settings-store/actions"
-import { loadTracks } from "@/modules/tracks/actions"
+import { loadTracks, removeOrphans } from "@/modules/tracks/actions"
+import { excludeResourcesFromBackup } from "@/modules/tracks/resources"
 import type { Services } from "@/services/services"
 
 export interface RunningApp {
@@ -15,6 +16,8 @@ export interface RunningApp {
 
 /** Loads everything that the first screen needs, and starts the services that outlive screens. */
 export async function startApp(services: Services): Promise<RunningApp> {
+  await excludeResourcesFromBackup(services)
+  await removeOrphans(services)
   await installSampleTrack(services)
   const unreadableKeys = await Promise.all([loadSettings(services), loadTracks(services)])
 

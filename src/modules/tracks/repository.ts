@@ -1,4 +1,10 @@
-import { readRecord, readRecords, type RecordList, writeRecord } from "@/lib/record-storage"
+import {
+  readRecord,
+  readRecords,
+  type RecordList,
+  removeRecord,
+  writeRecord,
+} from "@/lib/record-storage"
 import type { KeyValueStorage } from "@/services/key-value-storage"
 
 import { type Track, trackSchema } from "./schema"
@@ -26,4 +32,27 @@ export function readTracks(storage: KeyValueStorage): Promise<RecordList<Track>>
 
 export function writeTrack(storage: KeyValueStorage, track: Track): Promise<void> {
   return writeRecord(storage, TRACK_KEY_PREFIX + track.id, trackSchema, track)
+}
+
+export function removeTrack(storage: KeyValueStorage, trackId: string): Promise<void> {
+  return removeRecord(storage, TRACK_KEY_PREFIX + trackId)
+}
+
+interface TrackKeyIndex {
+  /** Includes the tracks whose records fail validation. */
+  trackIds: Set<string>
+  dataKeys: { key: string; trackId: string }[]
+}
+
+/** Lists the stored tracks and their `getTrackDataKey` records without reading any value. */
+export async function readTrackKeyIndex(storage: KeyValueStorage): Promise<TrackKeyIndex> {
+  const index: TrackKeyIndex = { trackIds: new Set(), dataKeys: [] }
+  for (const key of await storage.getAllKeys()) {
+    if (key.startsWith(TRACK_KEY_PREFIX)) {
+      index.trackIds.add(key.slice(TRACK_KEY_PREFIX.length))
+    } else if (key.startsWith(TRACK_DATA_KEY_PREFIX)) {
+      index.dataKeys.push({ key, trackId: key.split(":", 2)[1] ?? "" })
+    }
+  }
+  return index
 }

@@ -11,6 +11,7 @@ export const trackSchema = z.object({
   /** Empty when unknown. */
   artist: z.string(),
   album: z.string().nullable(),
+  discNumber: z.int().optional(),
   trackNumber: z.int().nullable(),
   durationMs: z.int().nonnegative(),
   /** Relative to the documents directory. */
