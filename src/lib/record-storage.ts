@@ -19,7 +19,7 @@ export interface RecordList<Data> {
   unreadableKeys: string[]
 }
 
-function parseRecord<Data>(json: string, schema: z.ZodType<Data>): Data {
+export function parseRecord<Data>(json: string, schema: z.ZodType<Data>): Data {
   return schema.parse(envelopeSchema.parse(JSON.parse(json)).data)
 }
 
