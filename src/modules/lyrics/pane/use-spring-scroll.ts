@@ -29,7 +29,8 @@ interface SpringScroll {
 /** Drives a scroll view with a spring on the UI thread. */
 export function useSpringScroll(viewportHeight: number): SpringScroll {
   const scrollRef = useAnimatedRef<Animated.ScrollView>()
-  const springOffset = useSharedValue(0)
+  // Null while the user controls the offset.
+  const springOffset = useSharedValue<number | null>(null)
   const restOffset = useRef(-Infinity)
   const startedAtMs = useRef(0)
   const jumpedAtMs = useRef(0)
@@ -37,7 +38,7 @@ export function useSpringScroll(viewportHeight: number): SpringScroll {
   useAnimatedReaction(
     () => springOffset.get(),
     (offset, previousOffset) => {
-      if (offset !== previousOffset) scrollTo(scrollRef, 0, offset, false)
+      if (offset !== null && offset !== previousOffset) scrollTo(scrollRef, 0, offset, false)
     }
   )
 
@@ -67,6 +68,7 @@ export function useSpringScroll(viewportHeight: number): SpringScroll {
       if (isSpringActive() || Math.abs(eventOffset - restOffset.current) < OFFSET_TOLERANCE)
         return false
       restOffset.current = eventOffset
+      springOffset.set(null)
       return true
     },
   }
