@@ -1,4 +1,9 @@
 require("react-native-gesture-handler/jestSetup")
+// Gesture Handler asks for the UI runtime, which Jest lacks.
+jest.mock("react-native-worklets", () => ({
+  ...jest.requireActual("react-native-worklets"),
+  getUIRuntimeHolder: undefined,
+}))
 jest.mock("react-native-reanimated", () => require("./actual-reanimated"))
 require("react-native-reanimated").setUpTests()
 

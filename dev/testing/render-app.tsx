@@ -19,6 +19,8 @@ export async function advanceTime(durationMs) {
 /** Launches the whole app. Calling it again with the same `services` simulates a restart. */
 export async function launchApp(services = createPhoneServices(), initialUrl = "/") {
   if (!screen.isDetached) await screen.unmount()
+  // renderRouter discards pending fake timers, and Reanimated would wait for their frames forever.
+  if ("clock" in setTimeout) await advanceTime(100)
   await renderRouter("./src/app", {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
