@@ -30,12 +30,12 @@ function createBinaryError(): LyricParseError {
 /** Removes byte order marks and stray control characters. Many controls mean binary data. */
 function cleanText(text: string): string {
   const textRuns = text.match(TEXT_RUN_PATTERN) ?? []
-  const printableText = textRuns.join("")
+  const printableText = textRuns[0]?.length === text.length ? text : textRuns.join("")
   const controlCount = text.length - printableText.length
   if (controlCount > MAX_CONTROL_COUNT + text.length * MAX_CONTROL_SHARE) {
     throw createBinaryError()
   }
-  return printableText.split("\ufeff").join("")
+  return printableText.replaceAll("\ufeff", "")
 }
 
 /** Any data with a zero byte decodes as UTF-16, but only text then has line breaks, spaces or tags. */
@@ -47,13 +47,13 @@ function isBinaryReadAsUtf16(bytes: Uint8Array, text: string): boolean {
 
 /** Text copied from a chat or a README comes inside a Markdown code fence. */
 function removeCodeFence(text: string): string {
-  return text.trimStart().startsWith("```") ? text.replace(CODE_FENCE_PATTERN, "") : text
+  return /^\s*```/.test(text) ? text.replace(CODE_FENCE_PATTERN, "") : text
 }
 
 function parseByContent(rawText: string): ParsedLyrics {
   assertFileSize(rawText.length)
   const text = removeCodeFence(cleanText(rawText))
-  const content = text.trim()
+  const content = text.trimStart()
   if (content === "") throw new LyricParseError("empty_file", "file is empty")
   if (JSON_START_PATTERN.test(content) && !JSON_ROW_PATTERN.test(content)) {
     return parseAlrc(content)

@@ -30,9 +30,9 @@ interface ParserState {
 
 /** Splits with strings, which Hermes searches ten times as fast as a regular expression. */
 function splitRows(text: string): string[] {
-  return ROW_SEPARATORS.reduce((rows, separator) => rows.split(separator).join("\n"), text).split(
-    "\n"
-  )
+  return ROW_SEPARATORS.filter((separator) => text.includes(separator))
+    .reduce((rows, separator) => rows.replaceAll(separator, "\n"), text)
+    .split("\n")
 }
 
 function assignVoice(state: ParserState, { line, marker }: LyricRow): void {
