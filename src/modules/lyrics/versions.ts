@@ -2,13 +2,12 @@ import { createId } from "@paralleldrive/cuid2"
 import { getLyricTiming, type LyricDocument } from "@utaori/lyrics"
 import type { LyricFileFormat } from "@utaori/lyrics/formats"
 
-import { queryClient } from "@/lib/query-client"
 import { updateTrack } from "@/modules/tracks/actions"
 import type { Track } from "@/modules/tracks/schema"
 import { getTrack } from "@/modules/tracks/store"
 import type { Services } from "@/services/services"
 
-import { getLyricQueryKey } from "./queries"
+import { cacheLyricIfShown } from "./queries"
 import { readTrackLyrics, removeLyric, writeLyric } from "./repository"
 import type { Lyric } from "./schema"
 
@@ -54,12 +53,12 @@ export async function saveActiveLyric(
 ): Promise<void> {
   // The lyric is written first, so that activeLyricId never refers to a missing record.
   await writeLyric(services.storage, lyric)
-  queryClient.setQueryData(getLyricQueryKey(lyric.trackId, lyric.id), lyric)
+  cacheLyricIfShown(lyric)
   await updateTrack(services, lyric.trackId, { ...trackChanges, ...getActiveLyricFields(lyric) })
 }
 
 export function restoreLyricVersion(services: Services, lyric: Lyric): Promise<void> {
-  queryClient.setQueryData(getLyricQueryKey(lyric.trackId, lyric.id), lyric)
+  cacheLyricIfShown(lyric)
   return updateTrack(services, lyric.trackId, getActiveLyricFields(lyric))
 }
 
