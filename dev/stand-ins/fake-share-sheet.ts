@@ -11,7 +11,8 @@ export function createFakeShareSheet(): FakeShareSheet {
     sharedFiles,
     async shareFile(name, chunks) {
       const decoder = new TextDecoder()
-      const content = chunks.map((chunk) => decoder.decode(chunk, { stream: true })).join("")
+      let content = ""
+      for await (const chunk of chunks) content += decoder.decode(chunk, { stream: true })
       sharedFiles.push({ name, content })
     },
   }

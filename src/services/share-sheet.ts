@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from "expo-file-system"
+import { File, Paths } from "expo-file-system"
 import { shareAsync } from "expo-sharing"
 
 export interface ShareSheet {
@@ -6,15 +6,23 @@ export interface ShareSheet {
    * Offers a file that consists of `chunks`. `fileName` must contain no path separator. Resolves
    * when the sheet closes; neither platform reports whether the user chose a destination.
    */
-  shareFile(fileName: string, chunks: readonly Uint8Array[]): Promise<void>
+  shareFile(
+    fileName: string,
+    chunks: Iterable<Uint8Array> | AsyncIterable<Uint8Array>
+  ): Promise<void>
 }
 
 export const expoShareSheet: ShareSheet = {
   async shareFile(fileName, chunks) {
     // The file stays in the cache, because an Android app can read it after the sheet has closed.
-    const file = new File(new Directory(Paths.cache, "shared"), fileName)
+    const file = new File(Paths.cache, "shared", fileName)
     file.create({ intermediates: true, overwrite: true })
-    for (const chunk of chunks) await file.write(chunk, { append: true })
+    try {
+      for await (const chunk of chunks) await file.write(chunk, { append: true })
+    } catch (error) {
+      file.delete()
+      throw error
+    }
     // No mimeType: iOS would append that type's extension, as in "song.lrc.txt".
     await shareAsync(file.uri)
   },

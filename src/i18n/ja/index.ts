@@ -1,4 +1,5 @@
 export { app } from "./app"
+export { backup } from "./backup"
 export { common } from "./common"
 export { equalizer } from "./equalizer"
 export * from "./lyric-files"

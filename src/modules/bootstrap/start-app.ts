@@ -1,4 +1,6 @@
+import { resetBackupState } from "@/modules/backup/store"
 import { attachEqualizer, startEqualizer } from "@/modules/equalizer/actions"
+import { resetLyricMatching } from "@/modules/library/lyric-matching/store"
 import { installSampleTrack } from "@/modules/library/sample-track"
 import { Player } from "@/modules/playback/player"
 import { startPlaybackSession } from "@/modules/playback/session"
@@ -16,6 +18,8 @@ export interface RunningApp {
 
 /** Loads everything that the first screen needs, and starts the services that outlive screens. */
 export async function startApp(services: Services): Promise<RunningApp> {
+  resetBackupState()
+  resetLyricMatching()
   await excludeResourcesFromBackup(services)
   await removeOrphans(services)
   await installSampleTrack(services)

@@ -1,4 +1,4 @@
-import { lyricLineSchema } from "@utaori/lyrics"
+import { getLyricTiming, lyricLineSchema, MAX_LYRIC_LINE_COUNT } from "@utaori/lyrics"
 import { z } from "zod"
 
 import { idSchema, lyricTimingSchema } from "@/modules/tracks/schema"
@@ -17,3 +17,16 @@ export const lyricSchema = z.object({
 })
 
 export type Lyric = z.infer<typeof lyricSchema>
+
+/** A version whose lines are not validated yet. Validating them is most of the cost of a read. */
+export const unverifiedLyricSchema = lyricSchema.extend({ lines: z.unknown() })
+
+export type UnverifiedLyric = z.infer<typeof unverifiedLyricSchema>
+
+/** Also checks what the app guarantees by construction for the versions that it creates. */
+export const externalLyricSchema = lyricSchema.refine(
+  ({ lines, timing }) => lines.length <= MAX_LYRIC_LINE_COUNT && timing === getLyricTiming(lines)
+)
+
+/** The id of the version that is bundled with the sample track. */
+export const SAMPLE_LYRIC_ID = "sample"

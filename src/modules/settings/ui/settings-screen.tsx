@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { ScrollView } from "react-native"
 
 import { formatSignedNumber } from "@/lib/format"
+import { BackupGroup } from "@/modules/backup/ui/backup-group"
 import { useAreLearnerToolsAllowed } from "@/modules/settings-store/use-learner-tools"
 import { useSetting } from "@/modules/settings-store/use-setting"
 import { Screen } from "@/ui/screen"
@@ -49,6 +50,7 @@ export function SettingsScreen(): ReactElement {
             onPress={() => router.push("/sync-offset")}
           />
         </SettingsGroup>
+        <BackupGroup />
         <SettingsGroup title={t("settings.advanced")}>
           <SettingSwitch name="advancedEnabled" />
         </SettingsGroup>

@@ -1,0 +1,46 @@
+import Clock04Icon from "@hugeicons/core-free-icons/Clock04Icon"
+import Unlink01Icon from "@hugeicons/core-free-icons/Unlink01Icon"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Icon } from "@/ui/icon"
+import { Text } from "@/ui/text"
+
+import type { RestoreCounts } from "../restore-plan"
+
+const COUNT_NAMES = ["trackCount", "lyricCount", "offsetCount", "settingCount"] as const
+const NOTES = [
+  { name: "newTrackCount", icon: Unlink01Icon },
+  { name: "keptTrackCount", icon: Clock04Icon },
+] as const
+
+/** What a restore will add, or has added. A count of zero is not shown. */
+export function RestoreDetails({ counts }: { counts: RestoreCounts }): ReactElement | null {
+  const { t, i18n } = useTranslation()
+  const countNames = COUNT_NAMES.filter((name) => counts[name] > 0)
+  if (countNames.length === 0) return null
+
+  return (
+    <>
+      <View className="rounded-2xl bg-default px-4 py-2">
+        {countNames.map((name) => (
+          <View key={name} accessible testID={name} className="flex-row gap-3 py-1.5">
+            <Text className="flex-1">{t(`backup.counts.${name}`)}</Text>
+            <Text className="font-semibold tabular-nums">
+              {counts[name].toLocaleString(i18n.language)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {NOTES.filter(({ name }) => counts[name] > 0).map(({ name, icon }) => (
+        <View key={name} className="flex-row gap-3 px-1">
+          <Icon icon={icon} size={20} color="muted" />
+          <Text className="flex-1 text-sm text-muted">
+            {t(`backup.notes.${name}`, { count: counts[name] })}
+          </Text>
+        </View>
+      ))}
+    </>
+  )
+}
