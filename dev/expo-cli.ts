@@ -1,10 +1,12 @@
-import { type ChildProcess, spawn, type SpawnOptions } from "node:child_process"
+import { type ChildProcess, spawn, type StdioOptions } from "node:child_process"
 
 /** Runs the Expo CLI from the repository root, with everything that needs a network turned off. */
-export function spawnExpo(cliArguments: string[], options: SpawnOptions = {}): ChildProcess {
+export function spawnExpo(
+  cliArguments: string[],
+  options: { stdio: StdioOptions; env?: Record<string, string> }
+): ChildProcess {
   return spawn(process.execPath, ["node_modules/expo/bin/cli", ...cliArguments], {
-    stdio: "inherit",
-    ...options,
+    stdio: options.stdio,
     env: {
       ...process.env,
       EXPO_OFFLINE: "1",
