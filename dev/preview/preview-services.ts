@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 
+import { requestAuthorization } from "@/services/authorization"
 import { getAssetUri } from "@/services/bundled-assets"
 import { expoFilePicker } from "@/services/file-picker"
 import { getImageColors } from "@/services/image-colors"
@@ -9,6 +10,7 @@ import { createFakeEqualizer } from "../stand-ins/fake-equalizer"
 import { createBrowserAssetOpener } from "./browser-assets"
 import { browserAudioEngine } from "./browser-audio-engine"
 import { createBrowserFileStore } from "./browser-file-store"
+import { browserNetwork, getPreviewServerConfig } from "./browser-network"
 import { browserShareSheet } from "./browser-share-sheet"
 import { BrowserWebPage } from "./browser-web-page"
 
@@ -17,6 +19,10 @@ export async function createPreviewServices(): Promise<Services> {
     // Chromium plays the same formats as Android, and its picker makes no copies either.
     platform: "android",
     storage: AsyncStorage,
+    secureStore: AsyncStorage,
+    network: browserNetwork,
+    serverConfig: getPreviewServerConfig(),
+    requestAuthorization,
     fileStore: await createBrowserFileStore(),
     shareSheet: browserShareSheet,
     // By default the browser's picker reads every file into a base64 string.

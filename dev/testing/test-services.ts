@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs"
 
 import { createFakeAudioEngine } from "../stand-ins/fake-audio-engine"
 import { createFakeEqualizer } from "../stand-ins/fake-equalizer"
+import { createFakeNetwork } from "../stand-ins/fake-network"
 import { createFakeShareSheet } from "../stand-ins/fake-share-sheet"
 import { FakeWebPage } from "../stand-ins/fake-web-page"
 import { createInMemoryFileStore } from "../stand-ins/in-memory-file-store"
@@ -37,6 +38,10 @@ export function createTestServices(platform: "ios" | "android" = "ios") {
   return {
     platform,
     storage: createInMemoryStorage(),
+    secureStore: createInMemoryStorage(),
+    network: createFakeNetwork(),
+    serverConfig: { apiUrl: "https://api.utaori.test", authReturnUrl: "utaori://sign-in" },
+    requestAuthorization: async () => null,
     fileStore,
     filePicker,
     shareSheet: createFakeShareSheet(),

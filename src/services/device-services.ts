@@ -3,11 +3,15 @@ import { Platform } from "react-native"
 
 import { createNativeEqualizer } from "../../modules/equalizer"
 import { expoAudioEngine } from "./audio-engine"
+import { requestAuthorization } from "./authorization"
 import { getAssetUri } from "./bundled-assets"
 import { expoFileStore } from "./expo-file-store"
 import { expoFilePicker } from "./file-picker"
 import { getImageColors } from "./image-colors"
 import { openAsset } from "./open-asset"
+import { deviceNetwork } from "./network"
+import { expoSecureStore } from "./secure-store"
+import { readServerConfig } from "./server-config"
 import type { Services } from "./services"
 import { expoShareSheet } from "./share-sheet"
 import { NativeWebPage } from "./web-page"
@@ -16,6 +20,10 @@ export function createDeviceServices(): Services {
   return {
     platform: Platform.OS === "ios" ? "ios" : "android",
     storage: AsyncStorage,
+    secureStore: expoSecureStore,
+    network: deviceNetwork,
+    serverConfig: readServerConfig(),
+    requestAuthorization,
     fileStore: expoFileStore,
     filePicker: expoFilePicker,
     shareSheet: expoShareSheet,

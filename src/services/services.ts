@@ -5,10 +5,14 @@ import { useRequiredContext } from "@/lib/use-required-context"
 
 import type { Equalizer } from "../../modules/equalizer/types"
 import type { AudioEngine } from "./audio-engine"
+import type { RequestAuthorization } from "./authorization"
 import type { BundledAssetName } from "./bundled-assets"
 import type { FilePicker } from "./file-picker"
 import type { FileStore } from "./file-store"
 import type { KeyValueStorage } from "./key-value-storage"
+import type { Network } from "./network"
+import type { SecureStore } from "./secure-store"
+import type { ServerConfig } from "./server-config"
 import type { ShareSheet } from "./share-sheet"
 import type { WebPageProps } from "./web-page"
 
@@ -17,6 +21,11 @@ export interface Services {
   /** Decides which audio formats play, and how picked files are stored. */
   platform: "ios" | "android"
   storage: KeyValueStorage
+  secureStore: SecureStore
+  network: Network
+  /** Null in a build without a server. */
+  serverConfig: ServerConfig | null
+  requestAuthorization: RequestAuthorization
   fileStore: FileStore
   filePicker: FilePicker
   shareSheet: ShareSheet

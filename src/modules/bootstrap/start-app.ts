@@ -1,3 +1,5 @@
+import { trackConnectivity } from "@/modules/account/connectivity"
+import { loadSession } from "@/modules/account/session"
 import { resetBackupState } from "@/modules/backup/store"
 import { attachEqualizer, startEqualizer } from "@/modules/equalizer/actions"
 import { resetLyricMatching } from "@/modules/library/lyric-matching/store"
@@ -5,6 +7,7 @@ import { installSampleTrack } from "@/modules/library/sample-track"
 import { Player } from "@/modules/playback/player"
 import { startPlaybackSession } from "@/modules/playback/session"
 import { loadSettings } from "@/modules/settings-store/actions"
+import { startAccountDataSync } from "@/modules/shared-lyrics/account-data"
 import { loadTracks, removeOrphans } from "@/modules/tracks/actions"
 import { excludeResourcesFromBackup } from "@/modules/tracks/resources"
 import type { Services } from "@/services/services"
@@ -18,6 +21,8 @@ export interface RunningApp {
 
 /** Loads everything that the first screen needs, and starts the services that outlive screens. */
 export async function startApp(services: Services): Promise<RunningApp> {
+  trackConnectivity(services)
+  const sessionLoad = loadSession(services)
   resetBackupState()
   resetLyricMatching()
   await excludeResourcesFromBackup(services)
@@ -28,11 +33,14 @@ export async function startApp(services: Services): Promise<RunningApp> {
   const stopEqualizer = startEqualizer(services)
   const player = new Player(services, (playlist) => void attachEqualizer(services, playlist))
   const stopPlaybackSession = await startPlaybackSession(services, player)
+  await sessionLoad
+  const stopAccountDataSync = startAccountDataSync(services)
 
   return {
     player,
     unreadableRecordCount: unreadableKeys.flat().length,
     stop() {
+      stopAccountDataSync()
       stopEqualizer()
       stopPlaybackSession()
       player.dispose()
