@@ -1,6 +1,7 @@
 export const online = {
   notConfiguredTitle: "Online features aren’t set up",
   notConfiguredMessage: "This version of Utaori has no server. Everything else works as usual.",
+  loadFailed: "Couldn’t load lyrics",
   errors: {
     unreachable: "Couldn’t reach the server. Check your connection.",
     timeout: "The server took too long to answer.",
@@ -13,7 +14,8 @@ export const online = {
     unexpected: "Something went wrong. Try again.",
   },
   signIn: {
-    title: "Find lyrics that are already in sync",
+    titleStart: "Find lyrics",
+    titleEnd: "already in sync",
     benefits: {
       search: "Search timings that other listeners share",
       favorites: "Keep favorites, even offline",
@@ -34,9 +36,7 @@ export const online = {
     findingFor: "Finding lyrics for",
     stopFinding: "Stop finding lyrics for this song",
     offline: "You’re offline. Showing your saved favorites.",
-    favoritesOutdated: "Couldn’t refresh. Showing your saved favorites.",
-    failed: "Couldn’t load lyrics",
-    showFavorites: "Show saved favorites",
+    savedFavorites: "Saved favorites",
     titleOnly: "Search by title only",
     noResults: {
       title: "No shared lyrics found",
@@ -56,18 +56,13 @@ export const online = {
     },
   },
   favorite: {
-    label: "Favorite {{title}}",
-    count_one: "{{count}} favorite",
-    count_other: "{{count}} favorites",
+    label_one: "Favorite {{title}}, {{count}} favorite",
+    label_other: "Favorite {{title}}, {{count}} favorites",
     failed: "Couldn’t update your favorites",
   },
   preview: {
     title: "Preview",
     menu: "More actions",
-    lineCount_one: "{{count}} line",
-    lineCount_other: "{{count}} lines",
-    voiceCount_one: "{{count}} voice",
-    voiceCount_other: "{{count}} voices",
     apply: "Apply to track",
     applied: "Lyrics added to “{{title}}”",
     earlierKept: "The earlier lyrics are kept in Lyric versions.",
@@ -91,7 +86,8 @@ export const online = {
     hideDescription: "You won’t see lyrics by this author",
     hidden: "@{{handle}} is hidden",
     undoHint: "You can undo this in Settings.",
-    unhide: "Unhide @{{handle}}",
+    unhide: "Unhide",
+    unhideAuthor: "Unhide @{{handle}}",
     empty: "You haven’t hidden anyone. To hide an author, use the menu in a preview.",
   },
   publish: {

@@ -2,6 +2,7 @@ export const online = {
   notConfiguredTitle: "オンライン機能は未設定です",
   notConfiguredMessage:
     "このバージョンにはサーバーが設定されていません。ほかの機能は通常どおり使えます。",
+  loadFailed: "読み込めませんでした",
   errors: {
     unreachable: "サーバーに接続できません。通信状況を確認してください。",
     timeout: "サーバーから時間内に応答がありませんでした。",
@@ -14,7 +15,8 @@ export const online = {
     unexpected: "問題が発生しました。もう一度お試しください。",
   },
   signIn: {
-    title: "みんなの同期歌詞を探そう",
+    titleStart: "みんなの",
+    titleEnd: "同期歌詞を探そう",
     benefits: {
       search: "共有された同期歌詞を検索",
       favorites: "お気に入りはオフラインでも",
@@ -35,9 +37,7 @@ export const online = {
     findingFor: "この曲の歌詞を検索中",
     stopFinding: "この曲の歌詞の検索をやめる",
     offline: "オフラインです。保存済みのお気に入りを表示しています。",
-    favoritesOutdated: "更新できないため、保存済みのお気に入りを表示しています。",
-    failed: "読み込めませんでした",
-    showFavorites: "保存済みのお気に入りを見る",
+    savedFavorites: "保存済みのお気に入り",
     titleOnly: "曲名だけで検索",
     noResults: {
       title: "歌詞が見つかりません",
@@ -57,15 +57,12 @@ export const online = {
     },
   },
   favorite: {
-    label: "お気に入り：{{title}}",
-    count_other: "お気に入り{{count}}件",
+    label_other: "お気に入り：{{title}}、{{count}}件",
     failed: "お気に入りを更新できませんでした",
   },
   preview: {
     title: "プレビュー",
     menu: "その他の操作",
-    lineCount_other: "{{count}}行",
-    voiceCount_other: "{{count}}パート",
     apply: "曲に適用",
     applied: "「{{title}}」に歌詞を追加しました",
     earlierKept: "以前の歌詞もバージョンとして残っています。",
@@ -89,7 +86,8 @@ export const online = {
     hideDescription: "この投稿者の歌詞を表示しません",
     hidden: "@{{handle}} を非表示にしました",
     undoHint: "設定から元に戻せます。",
-    unhide: "@{{handle}} を再表示",
+    unhide: "再表示",
+    unhideAuthor: "@{{handle}} を再表示",
     empty: "非表示の投稿者はいません。プレビューのメニューから非表示にできます。",
   },
   publish: {

@@ -18,6 +18,8 @@ const REASONS_BY_STATUS: Record<number, FailureReason> = {
   429: "rateLimited",
 }
 
+const PERMANENT_REASONS: FailureReason[] = ["signedOut", "notFound", "tooLarge", "invalidLyrics"]
+
 export class RequestError extends Error {
   readonly reason: FailureReason
 
@@ -38,4 +40,9 @@ export function getFailureReason(error: unknown): FailureReason {
 
 export function getFailureMessageKey(error: unknown): `online.errors.${FailureReason}` {
   return `online.errors.${getFailureReason(error)}`
+}
+
+/** Returns whether the same request can succeed later. */
+export function isRetryable(error: unknown): boolean {
+  return !PERMANENT_REASONS.includes(getFailureReason(error))
 }

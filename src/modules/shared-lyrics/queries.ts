@@ -21,29 +21,31 @@ import { sharedLyricKeys } from "./query-keys"
 
 const SEARCH_STALE_TIME_MS = 30_000
 
-/** A lyric can move across a page boundary between two requests, and so occur twice. */
-function mergePages({ pages }: InfiniteData<LyricPage>): SharedLyricRef[] {
-  return uniqBy(
-    pages.flatMap((page) => page.items),
-    (lyric) => lyric.remoteId
-  )
+interface SearchResults {
+  query: string
+  lyrics: SharedLyricRef[]
+}
+
+function mergePages({ pages }: InfiniteData<LyricPage & { query: string }>): SearchResults {
+  const lyrics = pages.flatMap((page) => page.items)
+  // A lyric can move across a page boundary between two requests, and so occur twice.
+  return { query: pages[0]?.query ?? "", lyrics: uniqBy(lyrics, (lyric) => lyric.remoteId) }
 }
 
 /** While a new `query` loads, `data` holds the results of the previous one. */
 export function useLyricSearch(
   session: Session,
   query: string
-): UseInfiniteQueryResult<SharedLyricRef[]> {
+): UseInfiniteQueryResult<SearchResults> {
   const api = createLyricApi(useServices(), session)
   return useInfiniteQuery({
     queryKey: sharedLyricKeys.search(session, query),
-    queryFn: ({ pageParam }) => api.searchLyrics(query, pageParam),
+    queryFn: async ({ pageParam }) => ({ ...(await api.searchLyrics(query, pageParam)), query }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: mergePages,
     placeholderData: keepPreviousData,
     staleTime: SEARCH_STALE_TIME_MS,
-    refetchOnReconnect: true,
   })
 }
 

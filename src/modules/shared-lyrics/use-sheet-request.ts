@@ -25,7 +25,6 @@ export function useSheetRequest(successLabel: string, successDescription?: strin
       if (useSheetStore.getState().sheet !== submittedSheet)
         showErrorToast(t(getFailureMessageKey(requestError)))
     },
-    gcTime: 0,
   })
   return { isPending, error, send: mutate }
 }

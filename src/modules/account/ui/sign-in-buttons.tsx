@@ -23,7 +23,6 @@ export function SignInButtons(): ReactElement {
   const hasSessionExpired = useAccountStore((state) => state.hasSessionExpired)
   const attempt = useMutation({
     mutationFn: (provider: AuthProvider) => signIn(services, provider),
-    gcTime: 0,
   })
 
   function getMessage(): string | null {

@@ -11,6 +11,7 @@ import { Screen } from "@/ui/screen"
 import { SettingsGroup } from "@/ui/settings-group"
 import { SettingsRow, SwitchRow } from "@/ui/settings-row"
 
+import { AccountGroup } from "./account-group"
 import { AppearanceGroup } from "./appearance-group"
 
 type SwitchName = "showFurigana" | "showRomaji" | "showTranslation" | "advancedEnabled"
@@ -36,6 +37,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t("app.tabs.settings")}>
       <ScrollView contentContainerClassName="gap-6 px-4 pt-2 pb-8">
+        <AccountGroup />
         <AppearanceGroup />
         <SettingsGroup title={t("settings.readings")}>
           <SettingSwitch name="showFurigana" />

@@ -12,8 +12,8 @@ export function LyricStats({ lines }: { lines: readonly LyricLine[] }): ReactEle
   return (
     <View className="flex-row flex-wrap gap-1.5">
       <TimingChip timing={getLyricTiming(lines)} />
-      <Badge label={t("online.preview.lineCount", { count: lines.length })} />
-      <Badge label={t("online.preview.voiceCount", { count: voiceCount })} />
+      <Badge label={t("lyricImport.lineCount", { count: lines.length })} />
+      <Badge label={t("lyricImport.voiceCount", { count: voiceCount })} />
     </View>
   )
 }

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { useSession } from "@/modules/account/store"
-import { SignInButtons } from "@/modules/account/ui/sign-in-buttons"
 import { useServices } from "@/services/services"
 import { ActionButton } from "@/ui/action-button"
 import { Banner } from "@/ui/banner"
@@ -14,6 +13,7 @@ import { Text } from "@/ui/text"
 
 import { isTooLargeToPublish, type PublishFields } from "../publishing"
 import { PublishForm } from "./publish-form"
+import { SheetSignIn } from "./sheet-sign-in"
 
 /** Returns the reason why no account can publish `document`, or null. */
 function useRefusalMessage(document: LyricDocument): string | null {
@@ -44,8 +44,7 @@ export function PublishSheet({ document }: { document: LyricDocument }): ReactEl
       return (
         <>
           <Text className="text-muted">{t("online.publish.signInFirst")}</Text>
-          <SignInButtons />
-          <ActionButton variant="ghost" label={t("common.cancel")} onPress={dismissSheet} />
+          <SheetSignIn />
         </>
       )
     return (

@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { getFailureMessageKey } from "@/modules/account/request-error"
+import { getFailureMessageKey, isRetryable } from "@/modules/account/request-error"
 import { ActionButton } from "@/ui/action-button"
 import { Banner } from "@/ui/banner"
 import { dismissSheet } from "@/ui/sheet-store"
@@ -31,7 +31,7 @@ export function SubmitButtons({
         <ActionButton variant="tertiary" label={t("common.cancel")} onPress={dismissSheet} />
         <ActionButton
           className="flex-1"
-          label={request.error ? t("common.retry") : label}
+          label={request.error && isRetryable(request.error) ? t("common.retry") : label}
           isPending={request.isPending}
           isDisabled={isDisabled}
           onPress={onSubmit}

@@ -1,0 +1,1 @@
+export { PreviewScreen as default } from "@/modules/shared-lyrics/ui/preview-screen"
