@@ -1,4 +1,5 @@
 import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon"
+import { LinearGradient } from "expo-linear-gradient"
 import { BottomSheet } from "heroui-native/bottom-sheet"
 import {
   type ComponentProps,
@@ -11,10 +12,14 @@ import { useTranslation } from "react-i18next"
 import { ScrollView, useWindowDimensions } from "react-native"
 import { ScopedTheme, useUniwind } from "uniwind"
 
+import { setAlpha } from "./colors"
 import { IconButton } from "./icon-button"
 import { dismissSheet, openSheetRef, unmountSheet } from "./sheet-store"
 
 const MAX_BODY_HEIGHT_FRACTION = 0.72
+
+/** Starts above the content's top padding. */
+const TINT_STYLE = { position: "absolute", top: -28, left: 0, right: 0, height: 200 } as const
 
 interface SheetProps {
   title?: string
@@ -24,6 +29,8 @@ interface SheetProps {
   isDraggable?: boolean
   /** When false, only `dismissSheet` closes the sheet, so that a stray tap loses no typed text. */
   isDismissible?: boolean
+  /** Colors the top of the sheet with a faint gradient. */
+  tintColor?: string
   children: ReactNode
 }
 
@@ -33,6 +40,7 @@ export function Sheet({
   listRef,
   isDraggable = true,
   isDismissible = true,
+  tintColor,
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation()
@@ -54,6 +62,12 @@ export function Sheet({
     >
       <ScopedTheme theme={theme}>
         <BottomSheet.Content className="px-0 pt-7">
+          {tintColor !== undefined && (
+            <LinearGradient
+              colors={[setAlpha(tintColor, 0.16), setAlpha(tintColor, 0)]}
+              style={TINT_STYLE}
+            />
+          )}
           {title !== undefined && (
             <BottomSheet.Title className="px-5 pb-3 text-xl font-semibold">
               {title}
