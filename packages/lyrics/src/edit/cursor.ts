@@ -17,7 +17,9 @@ export function findNextUnit(
   }
   for (let lineIndex = position.lineIndex + 1; lineIndex < lines.length; lineIndex++) {
     const line = getLine(lines, lineIndex)
-    const isInPass = isBackground ? line.isBackground || !isFullyWordTimed(line) : !line.isBackground
+    const isInPass = isBackground
+      ? line.isBackground || !isFullyWordTimed(line)
+      : !line.isBackground
     if (mode === "line" || isInPass) return { lineIndex, wordIndex: 0 }
   }
   return null

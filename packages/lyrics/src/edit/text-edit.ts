@@ -78,7 +78,8 @@ export function replaceLineText(line: LyricLine, text: string, tokenize?: Tokeni
     if (!oldRange) return createUntimedWord(wordText)
 
     nextOldIndex = oldIndex + 1
-    const isUnchanged = keptIndex >= 0 && !staleReadings.some((range) => hasOverlap(range, oldRange))
+    const isUnchanged =
+      keptIndex >= 0 && !staleReadings.some((range) => hasOverlap(range, oldRange))
     const { startMs, endMs } = oldRange.word
     return isUnchanged ? { ...oldRange.word, text: wordText } : { text: wordText, startMs, endMs }
   })

@@ -119,7 +119,8 @@ function attachPunctuation(line: LyricLine): LyricLine {
       const gapOffsets = wordOffsets.filter(
         (wordOffset) => wordOffset >= offset - gapText.length && wordOffset <= offset
       )
-      const keptOffset = gapOffsets.find((gapOffset) => gapOffset >= unitOffset) ?? gapOffsets.at(-1)
+      const keptOffset =
+        gapOffsets.find((gapOffset) => gapOffset >= unitOffset) ?? gapOffsets.at(-1)
       return wordOffsets.lastIndexOf(keptOffset ?? -1)
     })
   return removeBoundaries(line, (_offset, wordIndex) => keptIndexes.includes(wordIndex))
@@ -158,7 +159,9 @@ export function prepareLine(line: LyricLine, tokenize?: Tokenizer): LyricLine {
 
 /** Removes units that `prepareLine` would derive again, so that saved lyrics do not hold them. */
 export function removeDerivedUnits(line: LyricLine, tokenize?: Tokenizer): LyricLine {
-  const hasWordData = line.words.some((word) => word.startMs !== null || word.reading || word.romaji)
+  const hasWordData = line.words.some(
+    (word) => word.startMs !== null || word.reading || word.romaji
+  )
   if (hasWordData) return line
   const isDerived = createUnits(line.text, tokenize).every(
     (unit, index) => unit.text === line.words[index]?.text

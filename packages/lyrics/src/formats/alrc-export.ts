@@ -1,4 +1,5 @@
 import { type LyricDocument, type LyricLine, type LyricWord, type Voice, VOICES } from "../model"
+import { MAX_LAST_WORD_DURATION_MS } from "../timeline"
 import {
   type AlrcFile,
   type AlrcLine,
@@ -8,8 +9,6 @@ import {
 } from "./alrc-schema"
 
 const SCHEMA_URL = "https://github.com/kengwang/ALRC/blob/main/schemas/v1.json"
-/** Caps the end that other readers get for a last word without one. */
-const MAX_LAST_WORD_DURATION_MS = 4000
 /** What `JSON.stringify` leaves unescaped, and import would remove or take for a line break. */
 const INVISIBLE_CHARACTER_PATTERN = /[\x80-\x9f\u2028\u2029\ufeff]/g
 

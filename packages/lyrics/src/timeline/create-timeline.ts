@@ -2,7 +2,7 @@ import { hasTimedWords, type LyricLine } from "../model"
 import { findNextTimeIndex, type TimedSpan, type TimeInterval } from "./progress"
 
 /** The longest fill of a line's last word that has no end tag. */
-const MAX_LAST_WORD_DURATION_MS = 4000
+export const MAX_LAST_WORD_DURATION_MS = 4000
 const MIN_INTERLUDE_DURATION_MS = 5000
 
 export interface LineRow {
