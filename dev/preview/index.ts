@@ -1,6 +1,7 @@
 import "@expo/metro-runtime"
 import "@/global.css"
 import "./preview.css"
+import "./back-handler"
 
 import { maybeCompleteAuthSession } from "expo-web-browser"
 

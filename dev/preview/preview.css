@@ -21,3 +21,11 @@ textarea:focus {
 .dark {
   --color-default-hover: var(--surface-tertiary);
 }
+
+/* After a keyframe entrance, Reanimated's web build fixes the dialog's wrapper in size and position. */
+.dialog__portal :has(.dialog__content) {
+  position: relative !important;
+  inset: auto !important;
+  width: auto !important;
+  height: auto !important;
+}
