@@ -1,6 +1,8 @@
+export { about } from "./about"
 export { app } from "./app"
 export { backup } from "./backup"
 export { common } from "./common"
+export { dictionary } from "./dictionary"
 export { equalizer } from "./equalizer"
 export * from "./lyric-files"
 export { lyricPane } from "./lyric-pane"

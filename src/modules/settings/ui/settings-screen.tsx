@@ -12,6 +12,7 @@ import { SettingsGroup } from "@/ui/settings-group"
 import { SettingsRow, SwitchRow } from "@/ui/settings-row"
 
 import { AccountGroup } from "./account-group"
+import { AboutGroup } from "./about-group"
 import { AppearanceGroup } from "./appearance-group"
 
 type SwitchName = "showFurigana" | "showRomaji" | "showTranslation" | "advancedEnabled"
@@ -56,6 +57,7 @@ export function SettingsScreen(): ReactElement {
         <SettingsGroup title={t("settings.advanced")}>
           <SettingSwitch name="advancedEnabled" />
         </SettingsGroup>
+        <AboutGroup />
       </ScrollView>
     </Screen>
   )
