@@ -1,0 +1,1 @@
+export { TranslationScreen as default } from "@/modules/dictionary/ui/translation-screen"
