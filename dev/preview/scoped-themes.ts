@@ -1,3 +1,5 @@
+import { useDarkScreenStore } from "@/ui/dark-screen"
+
 const SELECTOR_REPLACEMENTS = new Map([
   [":root, :host", ":root, .light, .dark"],
   [":root:where(.light, .light *)", ".light"],
@@ -21,4 +23,8 @@ function replaceSelectors(rules: CSSRuleList): void {
  */
 export function enableScopedThemes(): void {
   for (const styleSheet of document.styleSheets) replaceSelectors(styleSheet.cssRules)
+  // Sheets, dialogs and toasts are children of the body, outside the element of their scope.
+  useDarkScreenStore.subscribe(({ focusedCount }) =>
+    document.body.classList.toggle("dark", focusedCount > 0)
+  )
 }

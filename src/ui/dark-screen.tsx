@@ -4,7 +4,7 @@ import { View } from "react-native"
 import { ScopedTheme, useUniwind } from "uniwind"
 import { create } from "zustand"
 
-const useDarkScreenStore = create(() => ({ focusedCount: 0 }))
+export const useDarkScreenStore = create(() => ({ focusedCount: 0 }))
 
 function registerFocusedDarkScreen(): () => void {
   useDarkScreenStore.setState(({ focusedCount }) => ({ focusedCount: focusedCount + 1 }))

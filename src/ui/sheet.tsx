@@ -10,7 +10,6 @@ import {
 } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, useWindowDimensions } from "react-native"
-import { ScopedTheme, useUniwind } from "uniwind"
 
 import { setAlpha } from "./colors"
 import { IconButton } from "./icon-button"
@@ -44,7 +43,6 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation()
-  const { theme } = useUniwind()
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null)
   const maxHeight = useWindowDimensions().height * MAX_BODY_HEIGHT_FRACTION
 
@@ -60,43 +58,39 @@ export function Sheet({
       scrollableRef={listRef ?? scrollRef}
       onDidDismiss={unmountSheet}
     >
-      <ScopedTheme theme={theme}>
-        <BottomSheet.Content className="px-0 pt-7">
-          {tintColor !== undefined && (
-            <LinearGradient
-              colors={[setAlpha(tintColor, 0.16), setAlpha(tintColor, 0)]}
-              style={TINT_STYLE}
-            />
-          )}
-          {title !== undefined && (
-            <BottomSheet.Title className="px-5 pb-3 text-xl font-semibold">
-              {title}
-            </BottomSheet.Title>
-          )}
-          {listRef ? (
-            children
-          ) : (
-            <ScrollView
-              ref={scrollRef}
-              style={{ maxHeight }}
-              contentContainerClassName="px-5"
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-            >
-              {children}
-            </ScrollView>
-          )}
-          {!isDraggable && (
-            <IconButton
-              icon={Cancel01Icon}
-              size={20}
-              label={t("common.close")}
-              className="absolute -top-2 right-3"
-              onPress={dismissSheet}
-            />
-          )}
-        </BottomSheet.Content>
-      </ScopedTheme>
+      <BottomSheet.Content className="px-0 pt-7">
+        {tintColor !== undefined && (
+          <LinearGradient
+            colors={[setAlpha(tintColor, 0.16), setAlpha(tintColor, 0)]}
+            style={TINT_STYLE}
+          />
+        )}
+        {title !== undefined && (
+          <BottomSheet.Title className="px-5 pb-3 text-xl font-semibold">{title}</BottomSheet.Title>
+        )}
+        {listRef ? (
+          children
+        ) : (
+          <ScrollView
+            ref={scrollRef}
+            style={{ maxHeight }}
+            contentContainerClassName="px-5"
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        )}
+        {!isDraggable && (
+          <IconButton
+            icon={Cancel01Icon}
+            size={20}
+            label={t("common.close")}
+            className="absolute -top-2 right-3"
+            onPress={dismissSheet}
+          />
+        )}
+      </BottomSheet.Content>
     </BottomSheet>
   )
 }
