@@ -12,6 +12,7 @@ import { browserAudioEngine } from "./browser-audio-engine"
 import { createBrowserFileStore } from "./browser-file-store"
 import { browserNetwork, getPreviewServerConfig } from "./browser-network"
 import { browserShareSheet } from "./browser-share-sheet"
+import { decodePeaksInBrowser } from "./browser-waveform"
 import { BrowserWebPage } from "./browser-web-page"
 
 export async function createPreviewServices(): Promise<Services> {
@@ -33,5 +34,6 @@ export async function createPreviewServices(): Promise<Services> {
     getAssetUri,
     openAsset: createBrowserAssetOpener(),
     getImageColors,
+    decodePeaks: decodePeaksInBrowser,
   }
 }

@@ -52,5 +52,6 @@ export function createTestServices(platform: "ios" | "android" = "ios") {
       addExternalFile(`file:///bundle/${name}`, readProjectFile(`assets/${name}`)),
     openAsset: openProjectAsset,
     getImageColors: async (): Promise<[string, string]> => ["#3355cc", "#112266"],
+    decodePeaks: async (): Promise<Uint8Array> => new Uint8Array(2000).fill(128),
   }
 }

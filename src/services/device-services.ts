@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 import { Platform } from "react-native"
 
 import { createNativeEqualizer } from "../../modules/equalizer"
+import { decodePeaks } from "../../modules/waveform-decoder"
 import { expoAudioEngine } from "./audio-engine"
 import { requestAuthorization } from "./authorization"
 import { getAssetUri } from "./bundled-assets"
@@ -33,5 +34,6 @@ export function createDeviceServices(): Services {
     getAssetUri,
     openAsset,
     getImageColors,
+    decodePeaks,
   }
 }

@@ -38,6 +38,8 @@ export interface Services {
   openAsset: (name: BundledAssetName) => Promise<ByteSource>
   /** Resolves to two prominent colors of the image. */
   getImageColors: (imageUri: string) => Promise<[string, string]>
+  /** Resolves to the peak amplitude, in 0..255, of each interval of an audio file. */
+  decodePeaks: (fileUri: string, peaksPerSecond: number) => Promise<Uint8Array>
 }
 
 export const ServicesContext = createContext<Services | null>(null)
