@@ -8,13 +8,15 @@ import { useSpringScroll } from "./use-spring-scroll"
 const RESUME_DELAY_MS = 3000
 /** While the user scrolls, the window moves in steps of this many rows. */
 const WINDOW_STEP = 3
-const UNFOCUSED_PADDING = 40
+const EDGE_PADDING = 40
 
 interface FollowingScrollViewProps {
   /** Must not change while mounted. */
   rowCount: number
   /** The row to center, or -1 for a plain list that starts at the top. */
   focusedIndex: number
+  /** A row to hold at the top instead, where a sheet does not cover it, or -1. */
+  pinnedIndex: number
   viewportHeight: number
   isFollowingPaused: boolean
   renderRow: (rowIndex: number) => ReactElement | null
@@ -27,6 +29,7 @@ interface FollowingScrollViewProps {
 export function FollowingScrollView({
   rowCount,
   focusedIndex,
+  pinnedIndex,
   viewportHeight,
   isFollowingPaused,
   renderRow,
@@ -39,14 +42,15 @@ export function FollowingScrollView({
   const resumeTimer = useRef<ReturnType<typeof setTimeout>>(undefined)
   const isDragging = useRef(false)
 
-  const isFollowing = focusedIndex >= 0 && !isBrowsing && !isFollowingPaused
+  const isFollowing = focusedIndex >= 0 && pinnedIndex < 0 && !isBrowsing && !isFollowingPaused
   if (isFollowing && centerIndex !== focusedIndex) setCenterIndex(focusedIndex)
 
-  const padding = focusedIndex < 0 ? UNFOCUSED_PADDING : viewportHeight / 2
+  const padding = focusedIndex < 0 ? EDGE_PADDING : viewportHeight / 2
   const { startIndex, endIndex, heightAbove, heightBelow } = geometry.getWindow(centerIndex)
 
-  function centerFocusedRow(): void {
+  function scrollToTargetRow(): void {
     if (isFollowing) scrollToOffset(geometry.getCenterY(focusedIndex))
+    if (pinnedIndex >= 0) scrollToOffset(padding + geometry.getTopY(pinnedIndex) - EDGE_PADDING)
   }
 
   function restartResumeTimer(): void {
@@ -75,11 +79,11 @@ export function FollowingScrollView({
     // The rows of a hidden screen have no height.
     if (height === 0) return
     geometry.setHeight(rowIndex, height)
-    if (rowIndex <= focusedIndex) centerFocusedRow()
+    if (rowIndex <= focusedIndex) scrollToTargetRow()
   }
 
-  const onFocusChange = useEffectEvent(centerFocusedRow)
-  useEffect(() => onFocusChange(), [focusedIndex, isFollowing, viewportHeight])
+  const onTargetChange = useEffectEvent(scrollToTargetRow)
+  useEffect(() => onTargetChange(), [focusedIndex, pinnedIndex, isFollowing, viewportHeight])
   useEffect(() => () => clearTimeout(resumeTimer.current), [])
 
   return (
@@ -91,7 +95,7 @@ export function FollowingScrollView({
       maintainVisibleContentPosition={isFollowing ? undefined : { minIndexForVisible: 0 }}
       contentContainerStyle={{
         paddingTop: padding + heightAbove,
-        paddingBottom: padding + heightBelow,
+        paddingBottom: (pinnedIndex < 0 ? padding : viewportHeight) + heightBelow,
       }}
       onScroll={handleScroll}
       onScrollBeginDrag={() => setIsDragging(true)}

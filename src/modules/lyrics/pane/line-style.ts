@@ -4,7 +4,7 @@ import { colord } from "colord"
 import { setAlpha, VOICE_COLORS } from "@/ui/colors"
 
 const UNSUNG_ALPHA = 0.5
-const INACTIVE_ALPHA = 0.38
+const INACTIVE_ALPHA = 0.42
 
 interface LineStyle {
   /** The color of the text beneath the word fill. */

@@ -27,7 +27,7 @@ interface LyricLineViewProps extends LineHandlers {
   hasFill: boolean
   displayTimeMs: DerivedValue<number>
   appearance: LineAppearance
-  selectedRange?: TextRange
+  selectedRange?: TextRange | null
 }
 
 export const LyricLineView = memo(function LyricLineView({

@@ -39,6 +39,9 @@ export function LyricPane({
   const rows = useMemo(() => createTimeline(lines), [lines])
   const phaseTimeMs = usePhaseTimeMs(rows, displayTimeMs)
   const focusedIndex = getFocusedRowIndex(rows, phaseTimeMs ?? 0)
+  const selectedIndex = rows.findIndex(
+    (row) => row.kind === "line" && row.lineIndex === selectedWord?.lineIndex
+  )
   const [viewportHeight, setViewportHeight] = useState(0)
   const [topColor, bottomColor] = backgroundColors
   const fadeHeight = Math.min(MAX_FADE_HEIGHT, viewportHeight / 6)
@@ -66,7 +69,7 @@ export function LyricPane({
         }
         displayTimeMs={displayTimeMs}
         appearance={appearance}
-        selectedRange={selectedWord?.lineIndex === row.lineIndex ? selectedWord : undefined}
+        selectedRange={rowIndex === selectedIndex ? selectedWord : null}
         onWordPress={onWordPress}
         onSeek={onSeek}
       />
@@ -85,6 +88,7 @@ export function LyricPane({
           key={rows.length}
           rowCount={rows.length}
           focusedIndex={focusedIndex}
+          pinnedIndex={selectedIndex}
           viewportHeight={viewportHeight}
           isFollowingPaused={isFollowingPaused}
           renderRow={renderRow}

@@ -23,8 +23,12 @@ export class RowGeometry {
     this.heights[rowIndex] = height
   }
 
+  getTopY(rowIndex: number): number {
+    return this.sumHeights(0, rowIndex)
+  }
+
   getCenterY(rowIndex: number): number {
-    return this.sumHeights(0, rowIndex) + (this.heights[rowIndex] ?? 0) / 2
+    return this.getTopY(rowIndex) + (this.heights[rowIndex] ?? 0) / 2
   }
 
   findRowIndex(y: number): number {
