@@ -29,6 +29,7 @@
       --muted: #6b6b74;
       --accent: #2563eb;
       --danger: #dc2626;
+      --segment: #ffffff;
       --border: #e4e4e7;
       --surface-shadow: 0 0 0 1px rgba(0, 0, 0, 0.06), 0 2px 6px 0 rgba(0, 0, 0, 0.04);
     }
@@ -44,6 +45,7 @@
       --muted: #a1a1aa;
       --accent: #3b82f6;
       --danger: #ef4444;
+      --segment: #ffffff2e;
       --border: #27272a;
       --surface-shadow: 0 0 0 1px rgba(255, 255, 255, 0.04);
     }

@@ -29,3 +29,7 @@ textarea:focus {
   width: auto !important;
   height: auto !important;
 }
+
+textarea {
+  resize: none;
+}

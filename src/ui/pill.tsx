@@ -6,6 +6,14 @@ import { cn } from "tailwind-variants"
 import { Icon } from "./icon"
 import { Text } from "./text"
 
+const PILL_STYLES = {
+  plain: { fill: "bg-foreground/8", text: "text-foreground", iconColor: "foreground" },
+  selected: { fill: "bg-foreground", text: "text-background", iconColor: "background" },
+  // Switches are usually on, so they are quieter than a selection.
+  on: { fill: "bg-foreground/22", text: "text-foreground", iconColor: "foreground" },
+  off: { fill: "bg-foreground/5", text: "text-muted", iconColor: "muted" },
+} as const
+
 interface PillProps extends PressableProps {
   label?: string
   icon?: IconSvgElement
@@ -22,6 +30,10 @@ export function Pill({
   className,
   ...props
 }: PillProps): ReactElement {
+  const switchStyle = isSelected ? PILL_STYLES.on : PILL_STYLES.off
+  const buttonStyle = isSelected ? PILL_STYLES.selected : PILL_STYLES.plain
+  const { fill, text, iconColor } = role === "switch" ? switchStyle : buttonStyle
+
   return (
     <Pressable
       role={role}
@@ -36,17 +48,14 @@ export function Pill({
       <View
         className={cn(
           "min-h-8 flex-row items-center justify-center gap-1.5 rounded-full px-3",
-          isSelected ? "bg-foreground" : "bg-foreground/8"
+          fill
         )}
       >
-        {icon && <Icon icon={icon} size={18} color={isSelected ? "background" : "foreground"} />}
+        {icon && <Icon icon={icon} size={18} color={iconColor} />}
         {label !== undefined && (
           <Text
             numberOfLines={1}
-            className={cn(
-              "shrink text-[13px] font-semibold tabular-nums",
-              isSelected && "text-background"
-            )}
+            className={cn("shrink text-[13px] font-semibold tabular-nums", text)}
           >
             {label}
           </Text>

@@ -51,6 +51,7 @@ export function Sheet({
       ref={openSheetRef}
       initialDetentIndex={0}
       cornerRadius={32}
+      dimOpacity={0.3}
       dismissible={isDismissible}
       draggable={isDraggable}
       grabber={isDraggable}
