@@ -1,14 +1,16 @@
 import ArrowHorizontalIcon from "@hugeicons/core-free-icons/ArrowHorizontalIcon"
+import CloudUploadIcon from "@hugeicons/core-free-icons/CloudUploadIcon"
 import Eraser01Icon from "@hugeicons/core-free-icons/Eraser01Icon"
 import FileExportIcon from "@hugeicons/core-free-icons/FileExportIcon"
 import Globe02Icon from "@hugeicons/core-free-icons/Globe02Icon"
-import Scissor01Icon from "@hugeicons/core-free-icons/Scissor01Icon"
+import ScissorIcon from "@hugeicons/core-free-icons/ScissorIcon"
 import { getLyricTiming } from "@utaori/lyrics"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 import { isJapanese } from "@/modules/dictionary/line-tokens"
 import { ExportSheet } from "@/modules/lyrics/ui/export-sheet"
+import { PublishSheet } from "@/modules/shared-lyrics/ui/publish-sheet"
 import { TrackSheetHeader } from "@/modules/tracks/ui/track-sheet-header"
 import { MenuRow } from "@/ui/menu-row"
 import { Sheet } from "@/ui/sheet"
@@ -32,6 +34,11 @@ export function EditorMenuSheet({ session }: SessionProps): ReactElement {
         label={t("editor.menu.export")}
         onPress={() => showSheet(<ExportSheet document={getDocument(session)} />)}
       />
+      <MenuRow
+        icon={CloudUploadIcon}
+        label={t("editor.menu.publish")}
+        onPress={() => showSheet(<PublishSheet document={getDocument(session)} />)}
+      />
       {hasTags && (
         <MenuRow
           icon={ArrowHorizontalIcon}
@@ -41,7 +48,7 @@ export function EditorMenuSheet({ session }: SessionProps): ReactElement {
       )}
       {isJapanese(context.language) && (
         <MenuRow
-          icon={Scissor01Icon}
+          icon={ScissorIcon}
           label={t("editor.menu.splitCharacters")}
           onPress={() => splitSongIntoCharacters(session)}
         />

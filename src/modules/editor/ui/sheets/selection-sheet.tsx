@@ -1,7 +1,7 @@
 import Eraser01Icon from "@hugeicons/core-free-icons/Eraser01Icon"
 import Link01Icon from "@hugeicons/core-free-icons/Link01Icon"
 import Menu01Icon from "@hugeicons/core-free-icons/Menu01Icon"
-import Scissor01Icon from "@hugeicons/core-free-icons/Scissor01Icon"
+import ScissorIcon from "@hugeicons/core-free-icons/ScissorIcon"
 import TextFontIcon from "@hugeicons/core-free-icons/TextFontIcon"
 import {
   getCharacterOffsets,
@@ -53,7 +53,7 @@ export function SelectionSheet({
       )}
       {getCharacterOffsets(word.text).length > 0 && (
         <MenuRow
-          icon={Scissor01Icon}
+          icon={ScissorIcon}
           label={t("editor.split.title")}
           onPress={() =>
             showSheet(<SplitSheet session={session} position={tag} text={word.text} />)
