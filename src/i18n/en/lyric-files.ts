@@ -23,12 +23,12 @@ export const lyricImport = {
     word_time_clamped: {
       title_one: "Times ran backwards in {{count}} line",
       title_other: "Times ran backwards in {{count}} lines",
-      outcome: "They were moved to keep the words in order.",
+      outcome: "They now follow the word order.",
     },
     line_untimed: {
       title_one: "{{count}} line has no time",
       title_other: "{{count}} lines have no time",
-      outcome: "The text is kept, but won’t light up until you time it.",
+      outcome: "The text is kept, without highlighting.",
     },
     time_past_end: {
       title_one: "{{count}} line runs past the song’s end",
@@ -122,7 +122,7 @@ export const lyricMatching = {
     invalid: "Unreadable {{fileCount}}",
     imported: "Imported {{fileCount}}",
   },
-  hint: "Lyrics that a track already has are kept as an earlier version.",
+  hint: "A track’s current lyrics are kept as an earlier version.",
   skipFile: "Skip {{fileName}}",
   importedWithWarnings: "Imported. Tap to see what to check.",
   import_one: "Import {{count}} file",

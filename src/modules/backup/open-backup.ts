@@ -1,7 +1,8 @@
 import { attempt } from "es-toolkit/util"
 import type { z } from "zod"
 
-import type { UnverifiedLyric } from "@/modules/lyrics/schema"
+import { parseRecord } from "@/lib/record-storage"
+import { type UnverifiedLyric, unverifiedLyricSchema } from "@/modules/lyrics/schema"
 import type { FileReader, FileStore } from "@/services/file-store"
 
 import { readLines } from "./read-lines"
@@ -11,7 +12,6 @@ import {
   BackupError,
   type BackupHeader,
   backupHeaderSchema,
-  backupLyricSchema,
   backupSignatureSchema,
   type BackupTrack,
   backupTrackSchema,
@@ -72,10 +72,11 @@ export async function* readBackupLyrics({
   header,
   reader,
 }: Backup): AsyncGenerator<UnverifiedLyric> {
-  let lineIndex = 0
+  let lineCount = 0
   for await (const line of readLines(reader)) {
-    const record = lineIndex > header.trackCount && parseLine(line, backupLyricSchema)
-    if (record) yield record.data
-    lineIndex += 1
+    lineCount += 1
+    if (lineCount <= 1 + header.trackCount) continue
+    const [, lyric] = attempt(() => parseRecord(line, unverifiedLyricSchema))
+    if (lyric) yield lyric
   }
 }

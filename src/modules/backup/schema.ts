@@ -4,7 +4,6 @@
  */
 import { z } from "zod"
 
-import { unverifiedLyricSchema } from "@/modules/lyrics/schema"
 import { syncOffsetSchema } from "@/modules/settings-store/schema"
 import { idSchema, trackSchema } from "@/modules/tracks/schema"
 
@@ -40,11 +39,6 @@ export const backupTrackSchema = trackSchema
     addedAt: true,
   })
   .extend({ syncOffsetMs: syncOffsetSchema.nullable().catch(null), lyricIds: z.array(idSchema) })
-
-export const backupLyricSchema = z.object({
-  formatVersion: z.literal(1),
-  data: unverifiedLyricSchema,
-})
 
 export type BackupHeader = z.infer<typeof backupHeaderSchema>
 export type BackupTrack = z.infer<typeof backupTrackSchema>

@@ -14,7 +14,7 @@ export interface WarningGroup {
   omittedLineCount: number
 }
 
-const MAX_RANGE_COUNT = 12
+const MAX_RANGE_COUNT = 8
 
 /** Groups `warnings`, which are sorted by line number, by code in order of first occurrence. */
 export function groupWarnings(warnings: readonly LyricWarning[]): WarningGroup[] {

@@ -1,5 +1,5 @@
 import Clock04Icon from "@hugeicons/core-free-icons/Clock04Icon"
-import Unlink01Icon from "@hugeicons/core-free-icons/Unlink01Icon"
+import InformationCircleIcon from "@hugeicons/core-free-icons/InformationCircleIcon"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -11,7 +11,7 @@ import type { RestoreCounts } from "../restore-plan"
 
 const COUNT_NAMES = ["trackCount", "lyricCount", "offsetCount", "settingCount"] as const
 const NOTES = [
-  { name: "newTrackCount", icon: Unlink01Icon },
+  { name: "newTrackCount", icon: InformationCircleIcon },
   { name: "keptTrackCount", icon: Clock04Icon },
 ] as const
 

@@ -4,6 +4,7 @@ import TextAlignLeftIcon from "@hugeicons/core-free-icons/TextAlignLeftIcon"
 import { getLyricTiming, type LyricDocument, type LyricTiming } from "@utaori/lyrics"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { useServices } from "@/services/services"
 import { MenuRow } from "@/ui/menu-row"
@@ -31,17 +32,19 @@ export function ExportSheet({ document }: { document: LyricDocument }): ReactEle
   const services = useServices()
   return (
     <Sheet title={t("lyricExport.title")}>
-      {FORMATS_BY_TIMING[getLyricTiming(document.lines)].map((format) => (
-        <MenuRow
-          key={format}
-          icon={FORMAT_ICONS[format]}
-          label={t(`lyricExport.${format}.label`)}
-          description={t(`lyricExport.${format}.description`)}
-          onPress={() =>
-            reportFailure(shareLyrics(services, document, format), t("lyricExport.failed"))
-          }
-        />
-      ))}
+      <View className="gap-2">
+        {FORMATS_BY_TIMING[getLyricTiming(document.lines)].map((format) => (
+          <MenuRow
+            key={format}
+            icon={FORMAT_ICONS[format]}
+            label={t(`lyricExport.${format}.label`)}
+            description={t(`lyricExport.${format}.description`)}
+            onPress={() =>
+              reportFailure(shareLyrics(services, document, format), t("lyricExport.failed"))
+            }
+          />
+        ))}
+      </View>
     </Sheet>
   )
 }

@@ -56,9 +56,9 @@ function MatchList({ rows }: { rows: readonly MatchRow[] }): ReactElement {
         recycleItems
         renderItem={({ item }) => <MatchRowView row={item} />}
         ListFooterComponent={
-          <Text className="px-8 py-4 text-center text-xs text-muted">
-            {t("lyricMatching.hint")}
-          </Text>
+          <View className="px-6 py-4">
+            <Text className="text-center text-xs text-muted">{t("lyricMatching.hint")}</Text>
+          </View>
         }
       />
     </View>

@@ -34,12 +34,12 @@ const STATUS_ICONS: Partial<Record<MatchStatus, IconProps>> = {
 }
 
 function RowArtwork({ row, track }: { row: MatchRow; track?: Track }): ReactElement {
-  if (track) return <TrackArtwork track={track} size={48} />
+  if (track) return <TrackArtwork track={track} size={56} />
   const isInvalid = row.status === "invalid"
   return (
     <View
       className={cn(
-        "size-12 items-center justify-center rounded-lg",
+        "size-14 items-center justify-center rounded-lg",
         isInvalid ? "bg-danger-soft" : "bg-default"
       )}
     >
