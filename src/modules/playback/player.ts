@@ -135,7 +135,7 @@ export class Player {
 
   private createAdapter(): PlaylistAdapter {
     const adapter = new PlaylistAdapter(this.services.audioEngine, {
-      onTrackChange: (trackId) => this.handleTrackChange(trackId),
+      onTrackChange: (trackId, direction) => this.handleTrackChange(trackId, direction),
       onPlayingChange: (isPlaying) => setState({ isPlaying }),
       onClockSample: (sample) => {
         const audibleSample = { ...sample, positionMs: this.getAudiblePositionMs(sample) }
@@ -157,8 +157,11 @@ export class Player {
     return isAdvancing ? positionMs - latencyMs * rate : positionMs
   }
 
-  private handleTrackChange(trackId: string): void {
+  private handleTrackChange(trackId: string, direction: QueueDirection): void {
     if (!this.isAutoAdvanceEnabled) return this.loadTrack(this.getCurrentTrack())
+    if (!this.queue.getPlayableTrack(trackId)) {
+      return this.loadTrack(this.queue.getNearestTrack(trackId, direction))
+    }
     setState({ currentTrackId: trackId, clockAnchor: createStoppedAnchor(0) })
     this.updatePlaylist()
   }

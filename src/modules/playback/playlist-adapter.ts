@@ -21,7 +21,7 @@ export interface PlaylistItem {
 
 export interface PlaylistListener {
   /** The playlist moved on its own: by auto-advance or by a lock-screen command. */
-  onTrackChange(trackId: string): void
+  onTrackChange(trackId: string, direction: QueueDirection): void
   onPlayingChange(isPlaying: boolean): void
   onClockSample(sample: ClockSample): void
   onFinish(): void
@@ -42,6 +42,7 @@ export class PlaylistAdapter {
   private isLoading = false
   private deferredSeekMs: number | null = null
   private activeSeekCount = 0
+  private seekedAtMs = 0
   private metadata: AudioMetadata = {}
   private isOnLockScreen = false
 
@@ -113,6 +114,7 @@ export class PlaylistAdapter {
       await this.playlist.seekTo(positionMs / 1000)
     } finally {
       this.activeSeekCount -= 1
+      this.seekedAtMs = Date.now()
     }
     this.refreshStatus()
   }
@@ -172,8 +174,9 @@ export class PlaylistAdapter {
     if (status.didJustFinish) return this.listener.onFinish()
 
     if (status.currentIndex !== this.currentIndex) {
+      const direction = status.currentIndex > this.currentIndex ? 1 : -1
       this.startLoading(status.currentIndex)
-      this.listener.onTrackChange(trackId)
+      this.listener.onTrackChange(trackId, direction)
       return this.refreshStatus()
     }
 
@@ -184,7 +187,10 @@ export class PlaylistAdapter {
     else if (this.activeSeekCount === 0) this.reportProgress(status)
   }
 
-  private reportProgress(status: PlaylistStatus): void {
+  private reportProgress(eventStatus: PlaylistStatus): void {
+    // An event that arrives just after a seek can predate it.
+    const followsSeek = Date.now() - this.seekedAtMs < STATUS_INTERVAL_MS
+    const status = followsSeek ? this.playlist.currentStatus : eventStatus
     // While buffering, `playing` is true on Android and false on iOS.
     const isReady = status.isLoaded && !status.isBuffering
     if (Number.isFinite(status.currentTime)) {
