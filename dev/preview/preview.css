@@ -9,6 +9,10 @@ textarea:focus {
   outline: none;
 }
 
+textarea {
+  resize: none;
+}
+
 /* React Native Web's base style positions every view relatively, which overrides these two. */
 .switch__thumb,
 .dialog__portal {

@@ -9,5 +9,13 @@ export interface WebPageProps {
 }
 
 export function NativeWebPage({ url, onLoad, onError }: WebPageProps): ReactElement {
-  return <WebView source={{ uri: url }} onLoad={onLoad} onError={onError} />
+  return (
+    <WebView
+      source={{ uri: url }}
+      onLoad={onLoad}
+      onError={onError}
+      onRenderProcessGone={onError}
+      onContentProcessDidTerminate={onError}
+    />
+  )
 }

@@ -12,7 +12,7 @@ export const dictionary = {
   readingsUnavailable: "読みを表示できません",
   unavailableTitle: "辞書を開けません",
   unavailableMessage:
-    "辞書データが見つからないか、壊れています。空き容量を確保してやり直すか、アプリを更新してください。",
+    "辞書データが見つからないか、壊れています。空き容量を確保して、もう一度お試しください。",
   baseForm: "基本形",
   reading: "読み",
   partOfSpeech: "品詞",

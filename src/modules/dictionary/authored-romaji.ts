@@ -33,9 +33,10 @@ function mergeTokens(tokens: readonly ReadingToken[]): ReadingToken {
 function joinWordRomaji(words: readonly LyricWord[]): string | null {
   // Some files repeat the text of a foreign word as its romaji.
   if (!words.some(({ text, romaji }) => romaji && romaji.trim() !== text.trim())) return null
-  const parts = words.map(({ text, reading = text, romaji }) =>
-    romaji ? romaji.trim() : containsKanji(reading) ? null : convertToRomaji(reading)
-  )
+  const parts = words.map(({ text, reading = text, romaji }, wordIndex) => {
+    if (romaji) return romaji.trim()
+    return containsKanji(reading) ? null : convertToRomaji(reading, words[wordIndex + 1]?.text)
+  })
   return parts.includes(null) ? null : parts.join("")
 }
 

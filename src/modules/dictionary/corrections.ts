@@ -13,6 +13,7 @@ import type { Lyric } from "@/modules/lyrics/schema"
 import { createLyric, saveActiveLyric } from "@/modules/lyrics/versions"
 import type { Services } from "@/services/services"
 
+import { catchAssetError } from "./catch-asset-error"
 import { getLineTokens } from "./line-tokens"
 
 const KANA_PATTERN = /^[ぁ-ゖァ-ヺー]+$/
@@ -36,11 +37,12 @@ export function findOccurrences(
   lines: readonly LyricLine[],
   surface: string
 ): WordSelection[] {
-  return lines.flatMap((line, lineIndex) =>
-    (line.text.includes(surface) ? getLineTokens(analyzer, line) : [])
+  return lines.flatMap((line, lineIndex) => {
+    if (!line.text.includes(surface)) return []
+    return (catchAssetError(() => getLineTokens(analyzer, line)) ?? [])
       .filter((token) => token.surface === surface)
       .map(({ startOffset, endOffset }) => ({ lineIndex, startOffset, endOffset }))
-  )
+  })
 }
 
 /** A reading that covered more than `target`, as うみべのえき covers 海辺, keeps its other parts. */

@@ -1,15 +1,10 @@
-import {
-  type Analyzer,
-  type Dictionary,
-  type DictionaryMatch,
-  JapaneseAssetError,
-  type Token,
-} from "@utaori/japanese"
+import type { Analyzer, Dictionary, DictionaryMatch, Token } from "@utaori/japanese"
 import type { LyricLine } from "@utaori/lyrics"
 import { hasOverlap } from "@utaori/lyrics/readings"
 import type { TextRange } from "@utaori/lyrics/timeline"
 
 import { applyAuthoredRomaji } from "./authored-romaji"
+import { catchAssetError } from "./catch-asset-error"
 import { getLineTokens } from "./line-tokens"
 
 export interface JapaneseAssets {
@@ -49,16 +44,13 @@ function lookUpToken(dictionary: Dictionary, token: Token): LookupResult[] {
   return matches.map((match) => ({ token, match, alternativeReadings }))
 }
 
-/** Returns the results for each word in `range`, best first, or null if an asset is damaged. */
+/** Returns the results for each word in `range`, best first. Undefined if an asset is damaged. */
 export function lookUpRange(
   { analyzer, dictionary }: JapaneseAssets,
   line: LyricLine,
   range: TextRange
-): LookupResult[] | null {
-  try {
-    return selectTokens(analyzer, line, range).flatMap((token) => lookUpToken(dictionary, token))
-  } catch (error) {
-    if (error instanceof JapaneseAssetError) return null
-    throw error
-  }
+): LookupResult[] | undefined {
+  return catchAssetError(() =>
+    selectTokens(analyzer, line, range).flatMap((token) => lookUpToken(dictionary, token))
+  )
 }

@@ -1,27 +1,18 @@
-import { type Analyzer, JapaneseAssetError } from "@utaori/japanese"
-import type { LyricLine } from "@utaori/lyrics"
+import type { Analyzer } from "@utaori/japanese"
 import { useMemo } from "react"
 
-import type { ReadingToken } from "@/modules/lyrics/pane/line-segments"
 import { type LineAppearance, LYRIC_FONT_SIZES } from "@/modules/lyrics/pane/pane-options"
 import { useAreLearnerToolsAllowed } from "@/modules/settings-store/use-learner-tools"
 import { useSetting } from "@/modules/settings-store/use-setting"
 
 import { applyAuthoredRomaji } from "./authored-romaji"
+import { catchAssetError } from "./catch-asset-error"
 import { getLineTokens, isJapanese } from "./line-tokens"
 import { useAnalyzer } from "./queries"
 
-/** Runs during render, so a line that reaches a damaged byte range gets no tokens, not an error. */
-function findReadingTokens(
-  analyzer: Analyzer,
-  line: LyricLine
-): readonly ReadingToken[] | undefined {
-  try {
-    return applyAuthoredRomaji(getLineTokens(analyzer, line), line.words)
-  } catch (error) {
-    if (error instanceof JapaneseAssetError) return undefined
-    throw error
-  }
+function createTokenGetter(analyzer: Analyzer): LineAppearance["getTokens"] {
+  return (line) =>
+    catchAssetError(() => applyAuthoredRomaji(getLineTokens(analyzer, line), line.words))
 }
 
 /**
@@ -38,10 +29,7 @@ export function useLineAppearance(language: string): LineAppearance | null {
   const fontSize = LYRIC_FONT_SIZES[lyricSize]
   const showRomaji = isRomajiEnabled && areLearnerToolsAllowed && isJapanese(language)
 
-  const getTokens = useMemo(
-    () => (analyzer ? (line: LyricLine) => findReadingTokens(analyzer, line) : undefined),
-    [analyzer]
-  )
+  const getTokens = useMemo(() => (analyzer ? createTokenGetter(analyzer) : undefined), [analyzer])
   return useMemo(
     () => (isPending ? null : { fontSize, getTokens, showFurigana, showRomaji, showTranslation }),
     [isPending, fontSize, getTokens, showFurigana, showRomaji, showTranslation]

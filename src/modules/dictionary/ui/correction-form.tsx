@@ -43,6 +43,7 @@ export function CorrectionForm({
   // Half-typed romaji is invalid too, so the error waits for Save.
   const [rejectedInput, setRejectedInput] = useState<string | null>(null)
   const reading = parseReading(input)
+  const suggestions = uniq([token.reading, ...alternativeReadings]).filter(parseReading)
   const occurrences = findOccurrences(analyzer, lyric.lines, token.surface)
 
   const saveMutation = useMutation({
@@ -84,14 +85,13 @@ export function CorrectionForm({
           onChangeText={setInput}
           onSubmitEditing={occurrences.length > 1 ? undefined : submitReading}
         />
-        <View
-          role="radiogroup"
-          aria-label={t("dictionary.correction.suggestions")}
-          className="mt-1 flex-row flex-wrap gap-x-1.5"
-        >
-          {uniq([token.reading, ...alternativeReadings])
-            .filter(parseReading)
-            .map((suggestion) => (
+        {suggestions.length > 1 && (
+          <View
+            role="radiogroup"
+            aria-label={t("dictionary.correction.suggestions")}
+            className="mt-1 flex-row flex-wrap gap-x-1.5"
+          >
+            {suggestions.map((suggestion) => (
               <Pill
                 key={suggestion}
                 role="radio"
@@ -100,10 +100,11 @@ export function CorrectionForm({
                 onPress={() => setInput(suggestion)}
               />
             ))}
-        </View>
+          </View>
+        )}
       </View>
       {occurrences.length > 1 && (
-        <View className="rounded-xl bg-foreground/6">
+        <View className="-mx-4 -my-2">
           <SwitchRow
             label={t("dictionary.correction.everyOccurrence")}
             description={t("dictionary.correction.occurrenceCount", { total: occurrences.length })}

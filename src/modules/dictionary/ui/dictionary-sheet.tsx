@@ -4,6 +4,7 @@ import { View } from "react-native"
 
 import type { WordSelection } from "@/modules/lyrics/pane/pane-options"
 import type { Lyric } from "@/modules/lyrics/schema"
+import { VOICE_COLORS } from "@/ui/colors"
 import { Sheet } from "@/ui/sheet"
 
 import { createLineLoop } from "../line-loop"
@@ -86,6 +87,7 @@ export function DictionarySheet({ initialLyric, selection }: DictionarySheetProp
   return (
     <Sheet
       title={isCorrecting ? t("dictionary.correction.title") : undefined}
+      tintColor={line && VOICE_COLORS[line.voice]}
       isDismissible={!isCorrecting}
     >
       {renderContent()}

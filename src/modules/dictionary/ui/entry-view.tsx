@@ -19,26 +19,31 @@ import { EntryCards } from "./entry-cards"
 import { SenseList } from "./sense-list"
 import { WordHeading } from "./word-heading"
 
-function InflectionChip({
+function InflectionChips({
   inflections,
   color,
 }: {
   inflections: Inflection[]
   color: string
-}): ReactElement {
+}): ReactElement[] {
   const { t } = useTranslation()
   const language = useLabelLanguage()
   const labels = inflections.map((inflection) => INFLECTION_LABELS[inflection][language])
-  return (
+  // "potential negative" reads as one phrase. Labels of several words would run together.
+  const isPhrase = labels.every((label) => !label.includes(" "))
+  const notes = isPhrase ? [labels.join(t("dictionary.inflectionSeparator"))] : labels
+
+  return notes.map((note, noteIndex) => (
     <View
+      key={noteIndex}
       className="max-w-full rounded-xl px-2.5 py-0.5"
       style={{ backgroundColor: setAlpha(color, 0.16) }}
     >
       <Text className="text-[13px] leading-5 font-semibold" style={{ color }}>
-        {labels.join(t("dictionary.inflectionSeparator"))}
+        {note}
       </Text>
     </View>
-  )
+  ))
 }
 
 function NoEntry(): ReactElement {
@@ -81,10 +86,12 @@ export function EntryView({ line, result, onCorrectReading }: EntryViewProps): R
           )}
           <PlayButton variant="smallDisc" />
         </View>
-        <View className="mt-0.5 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
-          {token.romaji !== "" && <Text className="font-medium text-muted">{token.romaji}</Text>}
+        <View className="mt-0.5 flex-row flex-wrap items-center gap-1">
+          {token.romaji !== "" && (
+            <Text className="mr-1.5 max-w-full font-medium text-muted">{token.romaji}</Text>
+          )}
           {match && match.inflections.length > 0 && (
-            <InflectionChip inflections={match.inflections} color={color} />
+            <InflectionChips inflections={match.inflections} color={color} />
           )}
         </View>
       </View>

@@ -18,7 +18,9 @@ export function LookupSkeleton({ word }: { word: string }): ReactElement {
       <View className="gap-4 opacity-50">
         <View className="flex-row gap-2">
           {[0, 1, 2].map((cardIndex) => (
-            <Skeleton key={cardIndex} variant="pulse" className="h-16 flex-1 rounded-xl" />
+            <View key={cardIndex} className="flex-1">
+              <Skeleton variant="pulse" className="h-16 rounded-xl" />
+            </View>
           ))}
         </View>
         <Skeleton variant="pulse" className="mt-2 h-4 w-4/5 rounded-full" />

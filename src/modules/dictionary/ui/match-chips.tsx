@@ -8,9 +8,20 @@ import { Pill } from "@/ui/pill"
 import type { LookupResult } from "../lookup"
 import { useLabelLanguage } from "../use-label-language"
 
-function formatHeadword({ token, match }: LookupResult): string {
+/** Matches with one spelling are told apart by their reading, or else by their part of speech. */
+function formatLabel(
+  { token, match }: LookupResult,
+  results: readonly LookupResult[],
+  language: "en" | "ja"
+): string {
   if (!match) return token.surface
-  return match.baseForm === match.reading ? match.baseForm : `${match.baseForm} ${match.reading}`
+  const { baseForm, reading, partsOfSpeech } = match
+  const homographs = results.filter((other) => other.match?.baseForm === baseForm)
+  if (homographs.length === 1) return baseForm
+
+  const hasOwnReading = homographs.filter((other) => other.match?.reading === reading).length === 1
+  if (hasOwnReading || !partsOfSpeech[0]) return `${baseForm} · ${reading}`
+  return `${baseForm} · ${PART_OF_SPEECH_LABELS[partsOfSpeech[0]][language]}`
 }
 
 interface MatchChipsProps {
@@ -22,16 +33,6 @@ interface MatchChipsProps {
 export function MatchChips({ results, selectedResult, onSelect }: MatchChipsProps): ReactElement {
   const { t } = useTranslation()
   const language = useLabelLanguage()
-  const headwords = results.map(formatHeadword)
-
-  /** Homonyms are told apart by their part of speech. */
-  function formatLabel(result: LookupResult): string {
-    const headword = formatHeadword(result)
-    const partOfSpeech = result.match?.partsOfSpeech[0]
-    const isUnique = headwords.indexOf(headword) === headwords.lastIndexOf(headword)
-    if (isUnique || !partOfSpeech) return headword
-    return `${headword} · ${PART_OF_SPEECH_LABELS[partOfSpeech][language]}`
-  }
 
   return (
     <ScrollView
@@ -46,7 +47,7 @@ export function MatchChips({ results, selectedResult, onSelect }: MatchChipsProp
         <Pill
           key={resultIndex}
           role="radio"
-          label={formatLabel(result)}
+          label={formatLabel(result, results, language)}
           isSelected={result === selectedResult}
           onPress={() => onSelect(resultIndex)}
         />

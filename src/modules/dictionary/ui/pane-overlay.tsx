@@ -58,7 +58,7 @@ export function PaneOverlay({
           isSelected
           icon={RepeatOne01Icon}
           label={t("dictionary.stopLooping")}
-          className="absolute bottom-5 self-center"
+          className="absolute top-1.5 self-center"
           onPress={stopLineLoop}
         />
       )}

@@ -1,13 +1,13 @@
 import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon"
 import WifiOff01Icon from "@hugeicons/core-free-icons/WifiOff01Icon"
-import { onlineManager } from "@tanstack/react-query"
 import { useLocales } from "expo-localization"
 import { Redirect } from "expo-router"
 import { Spinner } from "heroui-native/spinner"
-import { type ReactElement, useState, useSyncExternalStore } from "react"
+import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { useIsOnline } from "@/modules/account/connectivity"
 import { useServices } from "@/services/services"
 import { ActionButton } from "@/ui/action-button"
 import { EmptyState } from "@/ui/empty-state"
@@ -32,7 +32,7 @@ function TranslationPage({ url, text }: { url: string; text: string }): ReactEle
   const { t } = useTranslation()
   const { WebPage } = useServices()
   const [status, setStatus] = useState<"loading" | "loaded" | "failed">("loading")
-  const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline())
+  const isOnline = useIsOnline()
 
   // A request that failed for lack of a network is sent again when the network returns.
   if (!isOnline && status === "failed") setStatus("loading")

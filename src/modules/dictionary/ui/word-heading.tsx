@@ -2,14 +2,23 @@ import type { Token } from "@utaori/japanese"
 import type { LyricLine } from "@utaori/lyrics"
 import type { ReactElement } from "react"
 import { View } from "react-native"
+import { cn } from "tailwind-variants"
 
-import { createLineSegments } from "@/modules/lyrics/pane/line-segments"
+import { createLineSegments, type RubyCell } from "@/modules/lyrics/pane/line-segments"
 import { VOICE_COLORS } from "@/ui/colors"
 import { Text } from "@/ui/text"
+
+const MAX_LARGE_WORD_LENGTH = 7
+
+/** Lets a long ending wrap at any character. As one cell, it would leave its kanji alone on a row. */
+function splitKanaCell(cell: RubyCell): RubyCell[] {
+  return cell.furigana ? [cell] : Array.from(cell.text.normalize("NFKC"), (text) => ({ text }))
+}
 
 /** The word as it is written in `line`, with its furigana in the line's voice color. */
 export function WordHeading({ line, token }: { line: LyricLine; token: Token }): ReactElement {
   const cells = createLineSegments(line.text, [token]).flatMap((segment) => segment.cells)
+  const isLong = token.surface.length > MAX_LARGE_WORD_LENGTH
   return (
     <View
       accessible
@@ -18,19 +27,28 @@ export function WordHeading({ line, token }: { line: LyricLine; token: Token }):
       accessibilityLanguage="ja"
       className="flex-1 flex-row flex-wrap items-end"
     >
-      {cells.map(({ text, furigana }, cellIndex) => (
-        <View key={cellIndex} className="max-w-full items-center">
-          {furigana && (
+      {(token.furigana.length > 0 ? cells.flatMap(splitKanaCell) : cells).map(
+        ({ text, furigana }, cellIndex) => (
+          <View key={cellIndex} className="max-w-full items-center">
+            {furigana && (
+              <Text
+                className="text-sm leading-4 font-semibold"
+                style={{ color: VOICE_COLORS[line.voice] }}
+              >
+                {furigana.reading}
+              </Text>
+            )}
             <Text
-              className="text-sm leading-4 font-semibold"
-              style={{ color: VOICE_COLORS[line.voice] }}
+              className={cn(
+                "font-bold",
+                isLong ? "text-2xl leading-8" : "text-[32px] leading-10.5"
+              )}
             >
-              {furigana.reading}
+              {text}
             </Text>
-          )}
-          <Text className="text-[32px] leading-10.5 font-bold">{text}</Text>
-        </View>
-      ))}
+          </View>
+        )
+      )}
     </View>
   )
 }
