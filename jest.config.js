@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   "@legendapp",
   "@paralleldrive",
   "@noble",
+  "music-metadata|strtok3|token-types|media-typer|win-guid|@borewit",
 ]
 
 function createProject(platform) {
@@ -20,6 +21,16 @@ function createProject(platform) {
     testMatch: ["**/*.test.tsx"],
     resolver: "react-native-reanimated/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/dev/testing/jest-setup.js"],
+    transform: {
+      // music-metadata loads its parsers with import(), which Metro resolves and Jest does not.
+      "/music-metadata/.+\\.js$": [
+        "babel-jest",
+        {
+          presets: [require.resolve("expo/internal/babel-preset")],
+          plugins: [require.resolve("@babel/plugin-transform-dynamic-import")],
+        },
+      ],
+    },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
