@@ -2,14 +2,13 @@ import { trackConnectivity } from "@/modules/account/connectivity"
 import { loadSession } from "@/modules/account/session"
 import { resetBackupState } from "@/modules/backup/store"
 import { attachEqualizer, startEqualizer } from "@/modules/equalizer/actions"
+import { resetImport } from "@/modules/library/add-music/actions"
 import { resetLyricMatching } from "@/modules/library/lyric-matching/store"
-import { installSampleTrack } from "@/modules/library/sample-track"
+import { openLibrary } from "@/modules/library/open-library"
 import { Player } from "@/modules/playback/player"
 import { startPlaybackSession } from "@/modules/playback/session"
 import { loadSettings } from "@/modules/settings-store/actions"
 import { startAccountDataSync } from "@/modules/shared-lyrics/account-data"
-import { loadTracks, removeOrphans } from "@/modules/tracks/actions"
-import { excludeResourcesFromBackup } from "@/modules/tracks/resources"
 import type { Services } from "@/services/services"
 
 export interface RunningApp {
@@ -25,10 +24,7 @@ export async function startApp(services: Services): Promise<RunningApp> {
   const sessionLoad = loadSession(services)
   resetBackupState()
   resetLyricMatching()
-  await excludeResourcesFromBackup(services)
-  await removeOrphans(services)
-  await installSampleTrack(services)
-  const unreadableKeys = await Promise.all([loadSettings(services), loadTracks(services)])
+  const unreadableKeys = await Promise.all([loadSettings(services), openLibrary(services)])
 
   const stopEqualizer = startEqualizer(services)
   const player = new Player(services, (playlist) => void attachEqualizer(services, playlist))
@@ -41,6 +37,7 @@ export async function startApp(services: Services): Promise<RunningApp> {
     unreadableRecordCount: unreadableKeys.flat().length,
     stop() {
       stopAccountDataSync()
+      resetImport()
       stopEqualizer()
       stopPlaybackSession()
       player.dispose()

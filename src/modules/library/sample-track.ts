@@ -1,26 +1,47 @@
 import { parseLyricFile } from "@utaori/lyrics/formats"
 
+import { queryClient } from "@/lib/query-client"
+import { listKeys, removeRecord } from "@/lib/record-storage"
+import { getLyricQueryKey } from "@/modules/lyrics/queries"
 import { writeLyric } from "@/modules/lyrics/repository"
+import { SAMPLE_LYRIC_ID } from "@/modules/lyrics/schema"
 import { createLyric } from "@/modules/lyrics/versions"
 import { saveTrack } from "@/modules/tracks/actions"
 import { AUDIO_DIRECTORY, COVER_DIRECTORY } from "@/modules/tracks/resources"
-import { hasTrackRecord } from "@/modules/tracks/repository"
+import { getTrackDataKey, hasTrackRecord } from "@/modules/tracks/repository"
 import { SAMPLE_TRACK_ID } from "@/modules/tracks/schema"
+import { getTrack } from "@/modules/tracks/store"
 import type { BundledAssetName } from "@/services/bundled-assets"
 import { readFileBytes } from "@/services/file-store"
 import type { Services } from "@/services/services"
 
 import sampleMetadata from "../../../assets/sample/metadata.json"
 
-const SAMPLE_LYRIC_ID = "sample"
 const AUDIO_PATH = `${AUDIO_DIRECTORY}/${SAMPLE_TRACK_ID}.mp3`
+const TEMPORARY_PATH = `${AUDIO_DIRECTORY}/source-${SAMPLE_TRACK_ID}`
 const COVER_PATH = `${COVER_DIRECTORY}/${SAMPLE_TRACK_ID}.jpg`
 
-async function copyAsset(services: Services, name: BundledAssetName, path: string): Promise<void> {
-  await services.fileStore.copyFile(await services.getAssetUri(name), path)
+/** Copies through a temporary file, so that a file at `path` is always complete. */
+async function copyMissingAsset(
+  services: Services,
+  name: BundledAssetName,
+  path: string
+): Promise<void> {
+  const { fileStore } = services
+  if (fileStore.hasFile(path)) return
+  await fileStore.copyFile(await services.getAssetUri(name), TEMPORARY_PATH)
+  await fileStore.moveFile(fileStore.getUri(TEMPORARY_PATH), path)
 }
 
-async function writeSampleRecords(services: Services): Promise<void> {
+async function copySampleFiles(services: Services): Promise<void> {
+  await copyMissingAsset(services, "sample/cover.jpg", COVER_PATH)
+  await copyMissingAsset(services, "sample/song.mp3", AUDIO_PATH)
+}
+
+async function writeSampleRecords(
+  services: Services,
+  addedAt: string = new Date().toISOString()
+): Promise<void> {
   const lyricUri = await services.getAssetUri("sample/lyrics.alrc")
   const result = parseLyricFile(await readFileBytes(services.fileStore, lyricUri))
   if (!result.ok) throw new Error(`sample/lyrics.alrc is invalid: ${result.error.message}`)
@@ -39,16 +60,24 @@ async function writeSampleRecords(services: Services): Promise<void> {
     syncOffsetMs: null,
     activeLyricId: SAMPLE_LYRIC_ID,
     lyricTiming: lyric.timing,
-    addedAt: new Date().toISOString(),
+    addedAt,
   })
 }
 
 /** Adds the sample on first launch, and restores its files if they are missing. */
 export async function installSampleTrack(services: Services): Promise<void> {
-  const isInstalled = await hasTrackRecord(services.storage, SAMPLE_TRACK_ID)
-  if (isInstalled && services.fileStore.hasFile(AUDIO_PATH)) return
+  await copySampleFiles(services)
+  if (!(await hasTrackRecord(services.storage, SAMPLE_TRACK_ID))) await writeSampleRecords(services)
+}
 
-  await copyAsset(services, "sample/cover.jpg", COVER_PATH)
-  await copyAsset(services, "sample/song.mp3", AUDIO_PATH)
-  if (!isInstalled) await writeSampleRecords(services)
+/** Restores the sample's tags, offset and lyrics, and deletes its other versions and its draft. */
+export async function resetSampleTrack(services: Services): Promise<void> {
+  await copySampleFiles(services)
+  await writeSampleRecords(services, getTrack(SAMPLE_TRACK_ID)?.addedAt)
+  for (const key of await listKeys(services.storage, getTrackDataKey(SAMPLE_TRACK_ID, ""))) {
+    if (!key.endsWith(`:${SAMPLE_LYRIC_ID}`)) await removeRecord(services.storage, key)
+  }
+  await queryClient.invalidateQueries({
+    queryKey: getLyricQueryKey(SAMPLE_TRACK_ID, SAMPLE_LYRIC_ID),
+  })
 }

@@ -1,0 +1,33 @@
+export const addMusic = {
+  title: "Add music",
+  formats: {
+    ios: "MP3, M4A, FLAC, WAV or AIFF files",
+    android: "MP3, M4A, FLAC, WAV or Ogg files",
+  },
+  progress: "Adding {{fileNumber, number}} of {{fileCount, number}}",
+  cancelling: "Stopping…",
+  busy: "Wait until the current songs are added",
+  pickerFailed: "Couldn’t open your files. Try again.",
+  outcomes: {
+    added_one: "{{count}} song added",
+    added_other: "{{count, number}} songs added",
+    relinked_one: "{{count}} song relinked",
+    relinked_other: "{{count, number}} songs relinked",
+    duplicate_one: "{{count}} song already in your library",
+    duplicate_other: "{{count, number}} songs already in your library",
+    cancelled_one: "{{count}} file skipped",
+    cancelled_other: "{{count, number}} files skipped",
+  },
+  failed_one: "{{count}} file couldn’t be added",
+  failed_other: "{{count, number}} files couldn’t be added",
+  errors: {
+    empty_file: "The file is empty.",
+    file_too_large: "The file is larger than 2 GB.",
+    no_space: "There isn’t enough free space on this phone.",
+    not_audio: "This isn’t an audio file.",
+    damaged_file: "The file is damaged or incomplete.",
+    unsupported_format: "This phone can’t play this format. Convert it to MP3 or FLAC.",
+    read_failed: "The file couldn’t be opened. If it’s in the cloud, download it first.",
+    write_failed: "The file couldn’t be saved. Check your free space and try again.",
+  },
+} as const

@@ -1,0 +1,105 @@
+import {
+  CouldNotDetermineFileTypeError,
+  getArtist,
+  getCover,
+  type IAudioMetadata,
+  type IPicture,
+  UnsupportedFileTypeError,
+} from "music-metadata"
+
+import type { ParsedLyricFile } from "@/modules/lyrics/lyric-file"
+import type { Track } from "@/modules/tracks/schema"
+import { scanFrames } from "@/modules/tracks/seek-table/frame-scanner"
+import type { FileReader } from "@/services/file-store"
+import type { Services } from "@/services/services"
+
+import { getPlayableExtension } from "./audio-formats"
+import { findEmbeddedLyrics } from "./embedded-lyrics"
+import { AudioImportError } from "./import-error"
+import { parseMetadata } from "./parse-metadata"
+import { normalizeTagText } from "./tag-text"
+
+const FILE_EXTENSION_PATTERN = /\.[a-z][a-z0-9]{1,3}$/i
+
+export interface AudioInfo {
+  extension: string
+  durationMs: number
+  tags: Pick<Track, "title" | "artist" | "album" | "discNumber" | "trackNumber">
+  cover: IPicture | undefined
+  lyrics: ParsedLyricFile | undefined
+}
+
+interface AudioStream extends Pick<AudioInfo, "extension" | "durationMs"> {
+  metadata: IAudioMetadata | undefined
+}
+
+/** Sums the frames, because a header's duration is absent or wrong in cut and joined files. */
+async function readMp3Stream(reader: FileReader): Promise<AudioStream | null> {
+  let durationMs = 0
+  await scanFrames(reader, (_offset, header) => {
+    durationMs += header.durationMs
+  })
+  if (durationMs === 0) return null
+  // The audio plays even if its tag is damaged, or above the parser's memory limit.
+  const metadata = await parseMetadata(reader, { mimeType: "audio/mpeg" }).catch(() => undefined)
+  return { extension: "mp3", durationMs, metadata }
+}
+
+function throwParseFailure(error: unknown): never {
+  const isOtherContent =
+    error instanceof CouldNotDetermineFileTypeError || error instanceof UnsupportedFileTypeError
+  throw new AudioImportError(isOtherContent ? "not_audio" : "damaged_file", String(error))
+}
+
+async function readContainerStream(
+  reader: FileReader,
+  platform: Services["platform"]
+): Promise<AudioStream> {
+  const metadata = await parseMetadata(reader, { duration: true }).catch(throwParseFailure)
+  const { hasAudio, duration, container, codec } = metadata.format
+  if (!hasAudio || !duration || !Number.isFinite(duration)) {
+    throw new AudioImportError("damaged_file", `container ${container} has no audio samples`)
+  }
+  const extension = getPlayableExtension(metadata.format, platform)
+  if (extension === undefined) {
+    const message = `platform ${platform} cannot play codec ${codec} in container ${container}`
+    throw new AudioImportError("unsupported_format", message)
+  }
+  return { extension, durationMs: duration * 1000, metadata }
+}
+
+function getOrdinal(value: number = 0): number | undefined {
+  return Number.isSafeInteger(value) && value > 0 ? value : undefined
+}
+
+/** Identifies a file by its content. Throws `AudioImportError` unless `platform` can play it. */
+export async function readAudioInfo(
+  reader: FileReader,
+  fileName: string,
+  platform: Services["platform"]
+): Promise<AudioInfo> {
+  if (reader.sizeBytes === 0) throw new AudioImportError("empty_file", "sizeBytes is 0")
+  const { extension, durationMs, metadata } =
+    (await readMp3Stream(reader)) ?? (await readContainerStream(reader, platform))
+  const common = metadata?.common
+  const lyrics = metadata && findEmbeddedLyrics(metadata)
+  const cover = metadata && getCover(metadata)
+
+  return {
+    extension,
+    durationMs: Math.round(durationMs),
+    lyrics,
+    // An ID3 picture can also be a link.
+    cover: cover?.format.startsWith("image/") ? cover : undefined,
+    tags: {
+      title:
+        normalizeTagText(common?.title || lyrics?.document.title) ||
+        normalizeTagText(fileName.replace(FILE_EXTENSION_PATTERN, "")) ||
+        fileName,
+      artist: normalizeTagText((common && getArtist(common)) || lyrics?.document.artist),
+      album: normalizeTagText(common?.album || lyrics?.document.album) || null,
+      discNumber: getOrdinal(common?.discNumber),
+      trackNumber: getOrdinal(common?.trackNumber) ?? null,
+    },
+  }
+}
