@@ -59,6 +59,8 @@ function createBrowserPlaylist(options: AudioPlaylistOptions): Playlist {
       if (!hasNews) return
       lastEmittedAtMs = Date.now()
       listener(status)
+      // The sync benchmark takes its baseline from this event.
+      window.dispatchEvent(new CustomEvent("playliststatus", { detail: status }))
     }, POLL_INTERVAL_MS)
     const subscription = playlist.addListener("playlistStatusUpdate", (status) => {
       if (status.didJustFinish) listener(status)
