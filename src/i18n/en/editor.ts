@@ -11,7 +11,6 @@ export const editor = {
   nudgeLater: "10 ms later",
   replay: "Replay line",
   rewind: "Back 5 seconds",
-  forward: "Forward 5 seconds",
   preview: "Preview",
   closePreview: "Back to timing",
   reuse: "Reuse timing",
@@ -23,8 +22,12 @@ export const editor = {
     caption: "TAP",
     reuseCaption: "TAP ONCE FOR THE LINE",
     holdCaption: "RELEASE WHEN IT ENDS",
-    complete: { caption: "ALL TIMED", action: "Play the preview" },
-    incomplete: { caption: "END OF THE LYRICS", action: "Time what’s left" },
+    complete: { title: "All timed", message: "Watch it back, then save.", action: "Preview" },
+    incomplete: {
+      title: "Almost there",
+      message: "Some parts aren’t timed yet.",
+      action: "Time them",
+    },
   },
   hints: {
     paused: "Press play, then tap along with the singer.",
@@ -33,7 +36,7 @@ export const editor = {
     reusable: "You’ve timed this line before. With Reuse it takes one tap.",
     reusing: "One tap copies this line’s earlier timing.",
     finished: "Select any part to time it again.",
-    preview: "This is how it will look. Double-tap a line to jump to it.",
+    preview: "Double-tap a line to jump to it.",
   },
   notices: {
     refused: "Too early. The previous tag is at {{time}}.",
@@ -115,7 +118,7 @@ export const editor = {
   },
   draft: {
     title: "Pick up where you left off",
-    message: "You have unsaved changes to this song’s lyrics.",
+    message: "You were editing these lyrics when the app closed. Your changes were kept.",
     continue: "Continue draft",
     discard: "Discard draft",
     discardTitle: "Discard this draft?",

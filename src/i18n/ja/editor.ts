@@ -11,7 +11,6 @@ export const editor = {
   nudgeLater: "10 ms遅らせる",
   replay: "この行を聴き直す",
   rewind: "5秒戻る",
-  forward: "5秒進む",
   preview: "プレビュー",
   closePreview: "編集に戻る",
   reuse: "タイミングを再利用",
@@ -23,8 +22,8 @@ export const editor = {
     caption: "タップ",
     reuseCaption: "1タップで行全体",
     holdCaption: "歌い終わりで離す",
-    complete: { caption: "すべて完了", action: "プレビューを再生" },
-    incomplete: { caption: "歌詞の終わりです", action: "残りをタップする" },
+    complete: { title: "すべて完了", message: "確認して保存しましょう。", action: "プレビュー" },
+    incomplete: { title: "あと少し", message: "未設定の部分があります。", action: "続ける" },
   },
   hints: {
     paused: "再生して、歌に合わせてタップします。",
@@ -33,7 +32,7 @@ export const editor = {
     reusable: "同じ歌詞の行があります。再利用なら1タップで済みます。",
     reusing: "1タップで同じ歌詞のタイミングをコピーします。",
     finished: "直したい部分を選ぶと、やり直せます。",
-    preview: "再生画面での見え方です。行をダブルタップすると移動します。",
+    preview: "行をダブルタップすると移動します。",
   },
   notices: {
     refused: "早すぎます。前のタグは{{time}}です。",

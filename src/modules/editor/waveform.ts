@@ -9,11 +9,13 @@ const MAX_PEAK = 255
 const PEAKS_PER_TILE = (TILE_DURATION_MS / 1000) * PEAKS_PER_SECOND
 /** Mastered music is near full scale throughout. An exponent above 1 makes its onsets visible. */
 const CONTRAST_EXPONENT = 1.5
+const FULL_SCALE_TO_MEAN_RATIO = 1.6
 
-/** Scales `peaks` so that the loudest is full scale. */
+/** Scales `peaks` by their mean, so that a few loud drum hits do not flatten the rest. */
 export function normalizePeaks(peaks: Uint8Array): Uint8Array {
-  const loudestPeak = peaks.reduce((maxPeak, peak) => Math.max(maxPeak, peak), 1)
-  return peaks.map((peak) => (peak / loudestPeak) ** CONTRAST_EXPONENT * MAX_PEAK)
+  const meanPeak = peaks.reduce((sum, peak) => sum + peak, 1) / peaks.length
+  const fullScalePeak = Math.min(MAX_PEAK, meanPeak * FULL_SCALE_TO_MEAN_RATIO)
+  return peaks.map((peak) => Math.min(1, peak / fullScalePeak) ** CONTRAST_EXPONENT * MAX_PEAK)
 }
 
 /** Returns an SVG path with one vertical stroke, at most `height` long, for each peak of a tile. */

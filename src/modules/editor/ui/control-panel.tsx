@@ -1,5 +1,5 @@
 import GoBackward5SecIcon from "@hugeicons/core-free-icons/GoBackward5SecIcon"
-import GoForward5SecIcon from "@hugeicons/core-free-icons/GoForward5SecIcon"
+import PencilEdit01Icon from "@hugeicons/core-free-icons/PencilEdit01Icon"
 import ViewIcon from "@hugeicons/core-free-icons/ViewIcon"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -13,6 +13,7 @@ import { Banner } from "@/ui/banner"
 import { IconButton } from "@/ui/icon-button"
 import { Pill } from "@/ui/pill"
 
+import { startTextEdit } from "../actions/editing"
 import type { SessionProps } from "../session"
 import { useHasAudio } from "../use-editor-playback"
 import { StatusLine } from "./status-line"
@@ -20,16 +21,35 @@ import { TapButton } from "./tap-button"
 import { ToolRow } from "./tool-row"
 import { type PlayheadProps, WaveformStrip } from "./waveform/waveform-strip"
 
-const SKIP_DURATION_MS = 5000
+const REWIND_DURATION_MS = 5000
 
 function TransportRow({ session }: SessionProps): ReactElement {
   const { t } = useTranslation()
   const { store, player } = session
   const isPreviewing = useStore(store, (state) => state.isPreviewing)
 
+  function editSelectedLine(): void {
+    startTextEdit(session, store.getState().context.selection?.lineIndex ?? 0, "replace")
+  }
+
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1 items-start">
+        <SpeedButton />
+      </View>
+      <IconButton
+        icon={GoBackward5SecIcon}
+        size={26}
+        label={t("editor.rewind")}
+        onPress={() => player.seekTo(player.readPositionMs() - REWIND_DURATION_MS)}
+      />
+      <PlayButton variant="smallDisc" />
+      <IconButton
+        icon={PencilEdit01Icon}
+        label={t("editor.line.editText")}
+        onPress={editSelectedLine}
+      />
+      <View className="flex-1 items-end">
         <Pill
           role="switch"
           icon={ViewIcon}
@@ -37,20 +57,6 @@ function TransportRow({ session }: SessionProps): ReactElement {
           isSelected={isPreviewing}
           onPress={() => store.setState({ isPreviewing: !isPreviewing })}
         />
-      </View>
-      <IconButton
-        icon={GoBackward5SecIcon}
-        label={t("editor.rewind")}
-        onPress={() => player.seekTo(player.readPositionMs() - SKIP_DURATION_MS)}
-      />
-      <PlayButton variant="smallDisc" />
-      <IconButton
-        icon={GoForward5SecIcon}
-        label={t("editor.forward")}
-        onPress={() => player.seekTo(player.readPositionMs() + SKIP_DURATION_MS)}
-      />
-      <View className="flex-1 items-end">
-        <SpeedButton />
       </View>
     </View>
   )

@@ -46,7 +46,7 @@ export function DraftPrompt({ draft, onContinue, onDiscard }: DraftPromptProps):
           <ActionButton
             variant={draft ? "ghost" : "danger"}
             label={t("editor.draft.discard")}
-            onPress={confirmDiscard}
+            onPress={() => void confirmDiscard()}
           />
         </EmptyState>
       </ScrollView>

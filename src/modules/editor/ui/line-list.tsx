@@ -68,11 +68,11 @@ export function LineList({ session }: SessionProps): ReactElement {
         data={lineIndexes}
         keyExtractor={String}
         estimatedItemSize={ROW_HEIGHT}
-        initialScrollIndex={Math.max(0, initialIndex - 1)}
+        initialScrollIndex={initialIndex > 1 ? initialIndex - 1 : undefined}
         recycleItems={false}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
-        contentContainerStyle={{ paddingHorizontal: 8, paddingTop: 4, paddingBottom: 24 }}
+        contentContainerStyle={{ paddingTop: 4, paddingBottom: 24 }}
         renderItem={({ item: lineIndex }) => (
           <LineRow session={session} lineIndex={lineIndex} onChipLayout={handleChipLayout} />
         )}

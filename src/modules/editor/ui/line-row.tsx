@@ -1,4 +1,3 @@
-import PencilEdit01Icon from "@hugeicons/core-free-icons/PencilEdit01Icon"
 import type { LyricLine } from "@utaori/lyrics"
 import type { TagPosition } from "@utaori/lyrics/edit"
 import { memo, type ReactElement } from "react"
@@ -8,11 +7,9 @@ import { cn } from "tailwind-variants"
 import { useStore } from "zustand"
 import { useShallow } from "zustand/react/shallow"
 
-import { IconButton } from "@/ui/icon-button"
 import { showSheet } from "@/ui/sheet-store"
 import { Text } from "@/ui/text"
 
-import { startTextEdit } from "../actions/editing"
 import { formatTagTime } from "../format-tag-time"
 import type { SessionProps } from "../session"
 import { LineTextInput } from "./line-text-input"
@@ -58,7 +55,10 @@ function LineContent({ session, lineIndex, onChipLayout }: LineRowProps): ReactE
   return (
     <View
       testID="editor-line"
-      className={cn("flex-row items-start rounded-2xl py-2", cursor && "bg-foreground/6")}
+      className={cn(
+        "mx-2 flex-row items-start rounded-[20px] py-2 pr-2",
+        cursor && "bg-foreground/6"
+      )}
     >
       <Pressable
         role="button"
@@ -87,16 +87,6 @@ function LineContent({ session, lineIndex, onChipLayout }: LineRowProps): ReactE
             onLayout={onChipLayout}
           />
         ))}
-      </View>
-      <View className="w-11">
-        {cursor && (
-          <IconButton
-            icon={PencilEdit01Icon}
-            size={18}
-            label={t("editor.line.editText")}
-            onPress={() => startTextEdit(session, lineIndex, "replace")}
-          />
-        )}
       </View>
     </View>
   )

@@ -22,7 +22,7 @@ export function LineTextInput({ session }: SessionProps): ReactElement {
   }
 
   return (
-    <View className="flex-row items-center gap-2 p-2">
+    <View className="flex-row items-center gap-2 px-4 py-2">
       <TextInput
         autoFocus
         multiline

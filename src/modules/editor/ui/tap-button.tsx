@@ -2,11 +2,12 @@ import type { Voice } from "@utaori/lyrics"
 import { findFirstUntimedUnit, getUnitText } from "@utaori/lyrics/edit"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
 import { cn } from "tailwind-variants"
 import { useStore } from "zustand"
 import { useShallow } from "zustand/react/shallow"
 
+import { ActionButton } from "@/ui/action-button"
 import { VOICE_COLORS } from "@/ui/colors"
 import { Text } from "@/ui/text"
 
@@ -16,8 +17,7 @@ import { seekBeforeUnit } from "../playhead"
 import type { EditorState, SessionProps } from "../session"
 import { useTapResponder } from "./use-tap-responder"
 
-const BUTTON_CLASS_NAME = "mt-1 h-24 items-center justify-center gap-0.5 rounded-3xl px-4"
-const CAPTION_CLASS_NAME = "text-xs font-bold tracking-widest"
+const PANEL_CLASS_NAME = "mt-1 h-24 items-center justify-center rounded-3xl px-4"
 
 interface NextUnit {
   text: string
@@ -41,7 +41,7 @@ function getNextUnit(state: EditorState): NextUnit {
 }
 
 /** Replaces TAP after the last unit. It starts a pass over what is untimed, or the preview. */
-function FinishedButton({ session }: SessionProps): ReactElement {
+function FinishedPanel({ session }: SessionProps): ReactElement {
   const { t } = useTranslation()
   const untimedUnit = useStore(
     session.store,
@@ -56,18 +56,20 @@ function FinishedButton({ session }: SessionProps): ReactElement {
   }
 
   return (
-    <Pressable
-      role="button"
-      className={cn(BUTTON_CLASS_NAME, "bg-foreground/12 active:opacity-60")}
-      onPress={() => (untimedUnit ? playFromUnit(session, untimedUnit) : playPreview())}
-    >
-      <Text className={cn(CAPTION_CLASS_NAME, "text-foreground/65")}>
-        {t(`editor.tap.${status}.caption`)}
-      </Text>
-      <Text numberOfLines={1} className="text-xl font-bold">
-        {t(`editor.tap.${status}.action`)}
-      </Text>
-    </Pressable>
+    <View className={cn(PANEL_CLASS_NAME, "flex-row gap-3 bg-foreground/8")}>
+      <View className="flex-1 pl-1">
+        <Text numberOfLines={1} className="text-lg font-bold">
+          {t(`editor.tap.${status}.title`)}
+        </Text>
+        <Text numberOfLines={2} className="text-xs text-muted">
+          {t(`editor.tap.${status}.message`)}
+        </Text>
+      </View>
+      <ActionButton
+        label={t(`editor.tap.${status}.action`)}
+        onPress={() => (untimedUnit ? playFromUnit(session, untimedUnit) : playPreview())}
+      />
+    </View>
   )
 }
 
@@ -76,7 +78,7 @@ export function TapButton({ session }: SessionProps): ReactElement {
   const { text, voice, isWholeLine, isReusing } = useStore(session.store, useShallow(getNextUnit))
   const isFinished = useStore(session.store, (state) => state.context.cursor === null)
   const { isPressed, heldText, responderProps } = useTapResponder(session)
-  if (isFinished && !isPressed) return <FinishedButton session={session} />
+  if (isFinished && !isPressed) return <FinishedPanel session={session} />
 
   const caption = t(isReusing ? "editor.tap.reuseCaption" : "editor.tap.caption")
   return (
@@ -87,9 +89,9 @@ export function TapButton({ session }: SessionProps): ReactElement {
       role="button"
       aria-label={t("editor.tap.label", { text })}
       style={{ backgroundColor: VOICE_COLORS[voice], pointerEvents: "box-only" }}
-      className={cn(BUTTON_CLASS_NAME, isPressed && "scale-[0.985] opacity-80")}
+      className={cn(PANEL_CLASS_NAME, "gap-0.5", isPressed && "scale-[0.985] opacity-80")}
     >
-      <Text selectable={false} className={cn(CAPTION_CLASS_NAME, "text-background/70")}>
+      <Text selectable={false} className="text-xs font-bold tracking-widest text-background/70">
         {heldText === null ? caption : t("editor.tap.holdCaption")}
       </Text>
       <Text

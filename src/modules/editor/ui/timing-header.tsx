@@ -2,6 +2,7 @@ import MoreHorizontalIcon from "@hugeicons/core-free-icons/MoreHorizontalIcon"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { ScopedVariables } from "uniwind"
 import { useStore } from "zustand"
 
 import { IconButton } from "@/ui/icon-button"
@@ -14,6 +15,9 @@ import { setMode } from "../actions/selection"
 import type { SessionProps } from "../session"
 import { EditorHeader } from "./editor-frame"
 import { EditorMenuSheet } from "./sheets/editor-menu-sheet"
+
+/** The theme's opaque gray would clash with the gradient. */
+const SEGMENT_VARIABLES = { "--color-segment": "#ffffff2e" }
 
 interface TimingHeaderProps extends SessionProps {
   canSave: boolean
@@ -33,14 +37,16 @@ export function TimingHeader({ session, canSave, onSave }: TimingHeaderProps): R
     <EditorHeader>
       <View className="flex-1">
         <View className="max-w-44">
-          <SegmentedControl
-            options={[
-              { value: "line", label: t("editor.modes.line") },
-              { value: "word", label: t("editor.modes.word") },
-            ]}
-            value={mode}
-            onChange={(newMode) => setMode(session, newMode)}
-          />
+          <ScopedVariables variables={SEGMENT_VARIABLES}>
+            <SegmentedControl
+              options={[
+                { value: "line", label: t("editor.modes.line") },
+                { value: "word", label: t("editor.modes.word") },
+              ]}
+              value={mode}
+              onChange={(newMode) => setMode(session, newMode)}
+            />
+          </ScopedVariables>
         </View>
       </View>
       <IconButton icon={MoreHorizontalIcon} label={t("editor.menu.open")} onPress={openMenu} />

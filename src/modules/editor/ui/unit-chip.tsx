@@ -66,7 +66,7 @@ export const UnitChip = memo(function UnitChip({
       ]}
       className={cn(
         "min-h-11 max-w-full justify-center rounded-xl border-2 bg-foreground/6 active:opacity-60",
-        mode === "line" ? "flex-1 px-2.5 py-1.5" : "min-w-13 items-center px-1.5",
+        mode === "line" ? "flex-1 px-2.5 py-1.5" : "min-w-12.5 items-center px-1.5",
         isNext ? "border-foreground" : "border-transparent"
       )}
       onPress={() => (isSelected && (isNext || isEnd) ? openOptions() : selectTag(session, tag))}

@@ -31,9 +31,19 @@ interface VoicePickerProps {
 function VoicePicker({ line, onChange }: VoicePickerProps): ReactElement {
   const { t } = useTranslation()
   return (
-    <View className="mb-1 gap-2 border-b border-border pt-1 pb-4">
-      <Text className="text-xs font-semibold text-muted uppercase">{t("editor.line.voices")}</Text>
-      <View className="flex-row flex-wrap items-center gap-x-2">
+    <View className="mb-1 gap-1 border-b border-border pb-4">
+      <View className="flex-row items-center justify-between">
+        <Text className="text-xs font-semibold text-muted uppercase">
+          {t("editor.line.voices")}
+        </Text>
+        <Pill
+          role="switch"
+          label={t("editor.line.background")}
+          isSelected={line.isBackground}
+          onPress={() => onChange({ isBackground: line.isBackground ? undefined : true })}
+        />
+      </View>
+      <View role="radiogroup" className="flex-row gap-2">
         {VOICES.map((voice) => {
           const isSelected = voice === line.voice
           const color = VOICE_COLORS[voice]
@@ -44,7 +54,7 @@ function VoicePicker({ line, onChange }: VoicePickerProps): ReactElement {
               aria-label={t("editor.line.voice", { voice })}
               aria-checked={isSelected}
               style={{ backgroundColor: setAlpha(color, isSelected ? 1 : 0.14) }}
-              className="size-11 items-center justify-center rounded-full active:opacity-60"
+              className="h-11 flex-1 items-center justify-center rounded-full active:opacity-60"
               onPress={isSelected ? undefined : () => onChange({ voice })}
             >
               <Text
@@ -56,13 +66,6 @@ function VoicePicker({ line, onChange }: VoicePickerProps): ReactElement {
             </Pressable>
           )
         })}
-        <View className="grow" />
-        <Pill
-          role="switch"
-          label={t("editor.line.background")}
-          isSelected={line.isBackground}
-          onPress={() => onChange({ isBackground: line.isBackground ? undefined : true })}
-        />
       </View>
     </View>
   )

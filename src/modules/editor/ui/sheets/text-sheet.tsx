@@ -14,8 +14,6 @@ interface TextSheetProps {
   label: string
   initialValue: string
   placeholder?: string
-  /** Returns an error message, or undefined for a valid value. */
-  validateValue?: (value: string) => string | undefined
   /** Receives the trimmed value if it changed. */
   onSubmit: (value: string) => void
 }
@@ -23,7 +21,6 @@ interface TextSheetProps {
 export function TextSheet({
   subject,
   initialValue,
-  validateValue,
   onSubmit,
   ...fieldProps
 }: TextSheetProps): ReactElement {
@@ -31,7 +28,6 @@ export function TextSheet({
   const [text, setText] = useState(initialValue)
   const value = text.trim()
   const hasChanged = value !== initialValue
-  const errorMessage = hasChanged ? validateValue?.(value) : undefined
 
   return (
     <Sheet isDismissible={!hasChanged}>
@@ -41,13 +37,12 @@ export function TextSheet({
         autoFocus
         autoCorrect={false}
         maxLength={MAX_LYRIC_LINE_LENGTH}
-        errorMessage={errorMessage}
         value={text}
         onChangeText={setText}
       />
       <SheetActions
         label={t("common.done")}
-        isDisabled={!hasChanged || errorMessage !== undefined}
+        isDisabled={!hasChanged}
         onConfirm={() => onSubmit(value)}
       />
     </Sheet>

@@ -24,7 +24,7 @@ export const WaveformTile = memo(function WaveformTile({
       <Path
         d={createTilePath(peaks, tileIndex, TILE_HEIGHT)}
         stroke="#ffffff"
-        strokeOpacity={0.32}
+        strokeOpacity={0.38}
         strokeWidth={2}
         strokeLinecap="round"
       />
