@@ -2,7 +2,7 @@ import type { LyricLine } from "../model"
 import type { SourceLine } from "./result"
 
 /** Returns a copy of `line` with `convertTime` applied to each of its times. */
-function mapLineTimes(line: LyricLine, convertTime: (timeMs: number) => number): LyricLine {
+export function mapLineTimes(line: LyricLine, convertTime: (timeMs: number) => number): LyricLine {
   function convertInterval<Unit extends Pick<LyricLine, "startMs" | "endMs">>(unit: Unit): Unit {
     const copy = { ...unit }
     if (copy.startMs !== null) copy.startMs = convertTime(copy.startMs)
