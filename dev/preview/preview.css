@@ -37,3 +37,8 @@ textarea {
 textarea {
   resize: none;
 }
+
+/* A browser gives an input an intrinsic minimum width, which overflows a narrow sheet. */
+input {
+  min-width: 0;
+}
