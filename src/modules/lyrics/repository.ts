@@ -10,7 +10,7 @@ import {
 import { getTrackDataKey, readTrackKeyIndex } from "@/modules/tracks/repository"
 import type { KeyValueStorage } from "@/services/key-value-storage"
 
-import { externalLyricSchema, type Lyric, lyricSchema, type UnverifiedLyric } from "./schema"
+import { getExternalLyricSchema, type Lyric, lyricSchema, type UnverifiedLyric } from "./schema"
 
 export interface TrackLyrics {
   /** Newest first. */
@@ -84,7 +84,7 @@ export async function writeLyricIfValid(
 ): Promise<boolean> {
   const key = getLyricKey(lyric.trackId, lyric.id)
   try {
-    await writeRecord<UnverifiedLyric>(storage, key, externalLyricSchema, lyric)
+    await writeRecord<UnverifiedLyric>(storage, key, getExternalLyricSchema(), lyric)
     return true
   } catch (error) {
     if (error instanceof ZodError || error instanceof RecordTooLargeError) return false

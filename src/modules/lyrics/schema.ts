@@ -1,4 +1,5 @@
 import { getLyricTiming, lyricLineSchema, MAX_LYRIC_LINE_COUNT } from "@utaori/lyrics"
+import { once } from "es-toolkit/function"
 import { z } from "zod"
 
 import { idSchema, lyricTimingSchema } from "@/modules/tracks/schema"
@@ -23,9 +24,17 @@ export const unverifiedLyricSchema = lyricSchema.extend({ lines: z.unknown() })
 
 export type UnverifiedLyric = z.infer<typeof unverifiedLyricSchema>
 
-/** Also checks what the app guarantees by construction for the versions that it creates. */
-export const externalLyricSchema = lyricSchema.refine(
-  ({ lines, timing }) => lines.length <= MAX_LYRIC_LINE_COUNT && timing === getLyricTiming(lines)
+/**
+ * Also checks what the app guarantees by construction for the versions that it creates. A restore
+ * validates thousands of versions, so the schema is compiled, on first use.
+ */
+export const getExternalLyricSchema = once(() =>
+  z.compile(
+    lyricSchema.refine(
+      ({ lines, timing }) =>
+        lines.length <= MAX_LYRIC_LINE_COUNT && timing === getLyricTiming(lines)
+    )
+  )
 )
 
 /** The id of the version that is bundled with the sample track. */
