@@ -23,7 +23,7 @@ export const backup = {
   dialog: {
     preview: {
       title: "Restore this backup?",
-      message: "Made {{date}}. It adds what’s below and overwrites nothing.",
+      message: "Made {{date}}. Nothing on this phone is overwritten.",
     },
     upToDate: {
       title: "Nothing to add",
@@ -46,6 +46,8 @@ export const backup = {
       message: "Nothing was lost. Check your free space, then retry to add the rest.",
     },
   },
+  toBeAdded: "Will be added",
+  added: "Added",
   counts: {
     trackCount: "Tracks",
     lyricCount: "Lyric versions",

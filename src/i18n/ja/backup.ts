@@ -2,7 +2,7 @@ export const backup = {
   title: "バックアップ",
   backUp: "歌詞をバックアップ",
   backUpDescription:
-    "歌詞・オフセット・設定を1つのファイルに保存。端末のバックアップには含まれません。",
+    "歌詞・同期のずれ・設定を1つのファイルに保存。端末のバックアップには含まれません。",
   restore: "復元",
   restoreDescription: "足りないものをバックアップから追加",
   opening: "確認中…",
@@ -23,7 +23,7 @@ export const backup = {
   dialog: {
     preview: {
       title: "このバックアップを復元しますか？",
-      message: "{{date}}に作成。次の内容を追加します。上書きはしません。",
+      message: "{{date}}に作成。今あるデータは上書きされません。",
     },
     upToDate: {
       title: "追加するものはありません",
@@ -35,7 +35,7 @@ export const backup = {
     },
     completed: {
       title: "復元が完了しました",
-      message: "もとからあったデータはそのまま残っています。",
+      message: "元のデータはそのまま残っています。",
     },
     stopped: {
       title: "復元を中止しました",
@@ -46,10 +46,12 @@ export const backup = {
       message: "データは失われていません。空き容量を確認して再試行すると、残りを追加します。",
     },
   },
+  toBeAdded: "追加される内容",
+  added: "追加した内容",
   counts: {
     trackCount: "曲",
     lyricCount: "歌詞のバージョン",
-    offsetCount: "曲ごとのオフセット",
+    offsetCount: "曲ごとの同期のずれ",
     settingCount: "設定",
   },
   notes: {

@@ -66,13 +66,13 @@ export const lyricExport = {
   },
   alrc: {
     label: "すべて（.alrc）",
-    description: "タイミング、パート、読み、翻訳をすべて含みます。",
+    description: "タイミング、パート、読み、翻訳を含みます。",
   },
 }
 
 export const lyricVersions = {
   title: "歌詞の履歴",
-  description: "読み込みや編集のたびに残ります。タップで復元できます。",
+  description: "タップすると、そのときの歌詞に戻せます。",
   sources: {
     imported: "読み込み",
     edited: "編集",

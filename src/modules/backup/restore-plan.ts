@@ -44,12 +44,20 @@ export interface RestoreCounts {
   keptTrackCount: number
 }
 
-/** The sample's bundled lyrics are a default, so a backup may replace them. They stay a version. */
+/**
+ * True if the active version came with the audio instead of from the user: the sample's bundled
+ * lyrics, or the embedded lyrics (stored under the track's id) of a file that was added anew.
+ */
+function hasDefaultLyric(track: Track, source: BackupTrack): boolean {
+  if (track.isSample) return track.activeLyricId === SAMPLE_LYRIC_ID
+  return track.activeLyricId === track.id && track.id !== source.id
+}
+
 export function canSetActiveLyric(track: Track | null, source: BackupTrack): boolean {
   if (source.lyricIds.length === 0) return false
   if (!track) return true
   if (source.activeLyricId === null || source.activeLyricId === track.activeLyricId) return false
-  return track.activeLyricId === null || (track.isSample && track.activeLyricId === SAMPLE_LYRIC_ID)
+  return track.activeLyricId === null || hasDefaultLyric(track, source)
 }
 
 export function canSetOffset(track: Track | null, source: BackupTrack): boolean {

@@ -31,6 +31,7 @@ export const backupTrackSchema = trackSchema
     title: true,
     artist: true,
     album: true,
+    discNumber: true,
     trackNumber: true,
     durationMs: true,
     originalFileName: true,

@@ -1,11 +1,12 @@
+import { importAudioFiles } from "@/modules/library/add-music/import-files"
 import { importLyricFile } from "@/modules/lyrics/lyric-file"
 import { readLyric, readTrackLyrics } from "@/modules/lyrics/repository"
 import { loadSettings } from "@/modules/settings-store/actions"
 import { loadTracks } from "@/modules/tracks/actions"
-import { getTrack } from "@/modules/tracks/store"
+import { getTrack, useTracksStore } from "@/modules/tracks/store"
 
 import { seedTrack } from "../../../../dev/testing/seed"
-import { createTestServices } from "../../../../dev/testing/test-services"
+import { createTestServices, readProjectFile } from "../../../../dev/testing/test-services"
 import { shareBackup } from "../create-backup"
 import { openBackup } from "../open-backup"
 import { restoreBackup } from "../restore-backup"
@@ -17,6 +18,14 @@ export async function startPhone(tracksById = {}) {
   await loadTracks(services)
   await loadSettings(services)
   return services
+}
+
+/** Adds an audio fixture as Add music does, and resolves to the id of the phone's first track. */
+export async function addAudioFile(services, name) {
+  const content = readProjectFile(`dev/testing/fixtures/audio/${name}`)
+  services.filePicker.nextFiles = [{ name, content }]
+  await importAudioFiles(services, await services.filePicker.pickFiles({}))
+  return [...useTracksStore.getState().tracksById.keys()][0]
 }
 
 export function addVersion(services, trackId, lyricText) {

@@ -9,6 +9,7 @@ import { getTrack, useTracksStore } from "@/modules/tracks/store"
 import { readProjectFile } from "../../../../dev/testing/test-services"
 import { countAdditions, planRestore } from "../restore-plan"
 import {
+  addAudioFile,
   addVersion,
   createBackupText,
   openBackupContent,
@@ -87,6 +88,32 @@ describe("on a new phone", () => {
 
     expect(await readActiveText(phone, "sample")).toBe("mine")
     expect(await readVersionTexts(phone, "sample")).toHaveLength(2)
+  })
+
+  it("activates the user's version in place of the embedded lyrics of the same file", async () => {
+    const oldPhone = await startPhone()
+    await addVersion(oldPhone, await addAudioFile(oldPhone, "uslt.mp3"), "[00:01.00]mine")
+    const backupText = await createBackupText(oldPhone)
+    const phone = await startPhone()
+    const trackId = await addAudioFile(phone, "uslt.mp3")
+
+    await restoreText(phone, backupText)
+
+    expect(await readActiveText(phone, trackId)).toBe("mine")
+  })
+
+  it("relinks a restored track, with its lyrics, when its audio is added", async () => {
+    const oldPhone = await startPhone()
+    const trackId = await addAudioFile(oldPhone, "uslt.mp3")
+    await addVersion(oldPhone, trackId, "[00:01.00]mine")
+    const backupText = await createBackupText(oldPhone)
+    const phone = await startPhone()
+    await restoreText(phone, backupText)
+
+    await addAudioFile(phone, "uslt.mp3")
+
+    expect(useTracksStore.getState().unavailableTrackIds.size).toBe(0)
+    expect(await readActiveText(phone, trackId)).toBe("mine")
   })
 
   it("restores a file of format version 1", async () => {

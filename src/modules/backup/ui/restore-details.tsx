@@ -16,16 +16,23 @@ const NOTES = [
 ] as const
 
 /** What a restore will add, or has added. A count of zero is not shown. */
-export function RestoreDetails({ counts }: { counts: RestoreCounts }): ReactElement | null {
+export function RestoreDetails({
+  caption,
+  counts,
+}: {
+  caption: string
+  counts: RestoreCounts
+}): ReactElement | null {
   const { t, i18n } = useTranslation()
   const countNames = COUNT_NAMES.filter((name) => counts[name] > 0)
   if (countNames.length === 0) return null
 
   return (
     <>
-      <View className="rounded-2xl bg-default px-4 py-2">
+      <View className="rounded-2xl bg-default px-4 pt-3 pb-2">
+        <Text className="pb-1 text-xs font-semibold text-foreground/70 uppercase">{caption}</Text>
         {countNames.map((name) => (
-          <View key={name} accessible testID={name} className="flex-row gap-3 py-1.5">
+          <View key={name} accessible testID={name} className="flex-row gap-3 py-1">
             <Text className="flex-1">{t(`backup.counts.${name}`)}</Text>
             <Text className="font-semibold tabular-nums">
               {counts[name].toLocaleString(i18n.language)}

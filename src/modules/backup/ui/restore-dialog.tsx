@@ -8,13 +8,13 @@ import { useServices } from "@/services/services"
 import { ActionButton } from "@/ui/action-button"
 import { Banner } from "@/ui/banner"
 import { ProgressBar } from "@/ui/progress-bar"
+import { reportFailure } from "@/ui/toast"
 
 import { confirmRestore, previewRestore } from "../actions"
 import { resetBackupState, type RestoreStep } from "../store"
 import { RestoreDetails } from "./restore-details"
-import { reportFailure } from "@/ui/toast"
 
-const MAX_BODY_HEIGHT_FRACTION = 0.55
+const MAX_BODY_HEIGHT_FRACTION = 0.6
 
 type DialogState = "preview" | "upToDate" | "progress" | "completed" | "stopped" | "failed"
 
@@ -91,7 +91,10 @@ export function RestoreDialog({
             {state === "progress" ? (
               <ProgressBar label={title} fraction={percentage / 100} />
             ) : (
-              <RestoreDetails counts={step.counts} />
+              <RestoreDetails
+                caption={t(step.name === "summary" ? "backup.added" : "backup.toBeAdded")}
+                counts={step.counts}
+              />
             )}
           </ScrollView>
           <View className="mt-4 flex-row flex-wrap justify-end gap-2">
