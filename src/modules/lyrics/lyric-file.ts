@@ -2,6 +2,7 @@ import { type LyricDocument, MAX_LYRIC_FILE_BYTES } from "@utaori/lyrics"
 import { type LyricErrorCode, type LyricParseResult, parseLyricFile } from "@utaori/lyrics/formats"
 
 import { RecordTooLargeError } from "@/lib/record-storage"
+import type { TrackWriter } from "@/modules/tracks/actions"
 import type { Track } from "@/modules/tracks/schema"
 import { getTrack } from "@/modules/tracks/store"
 import { FileTooLargeError, readFileBytes } from "@/services/file-store"
@@ -23,6 +24,7 @@ interface ImportFailure {
   error: { code: ImportErrorCode }
 }
 
+const MAX_TAG_LENGTH = 300
 const FILE_EXTENSION_PATTERN = /\.[^.]+$/
 
 function createFailure(code: ImportErrorCode): ImportFailure {
@@ -42,8 +44,11 @@ export async function readLyricFile(
 }
 
 /** A track without tags has no artist, and its file name as its title. */
-function getMissingTags(track: Track, { title, artist, album }: LyricDocument): Partial<Track> {
+function getMissingTags(track: Track, document: LyricDocument): Partial<Track> {
   if (track.artist !== "") return {}
+  const [title, artist, album] = [document.title, document.artist, document.album].map((tag) =>
+    tag && tag.length <= MAX_TAG_LENGTH ? tag.normalize() : undefined
+  )
   const fileStem = track.originalFileName.replace(FILE_EXTENSION_PATTERN, "")
   const hasFallbackTitle = track.title.normalize().trim() === fileStem.normalize().trim()
   return {
@@ -57,7 +62,8 @@ function getMissingTags(track: Track, { title, artist, album }: LyricDocument): 
 export async function importLyricFile(
   services: Services,
   trackId: string,
-  bytes: Uint8Array
+  bytes: Uint8Array,
+  batch?: TrackWriter
 ): Promise<ParsedLyricFile | ImportFailure> {
   const track = getTrack(trackId)
   if (!track) return createFailure("track_missing")
@@ -66,8 +72,9 @@ export async function importLyricFile(
 
   const format = getStoredFormat(result.format)
   const lyric = createLyric(trackId, result.document, { source: "imported", format })
+  const trackChanges = getMissingTags(track, result.document)
   try {
-    await saveActiveLyric(services, lyric, getMissingTags(track, result.document))
+    await saveActiveLyric(services, lyric, { trackChanges, batch })
     return result
   } catch (error) {
     return createFailure(error instanceof RecordTooLargeError ? "record_too_large" : "write_failed")

@@ -2,7 +2,7 @@ import { createId } from "@paralleldrive/cuid2"
 import { getLyricTiming, type LyricDocument } from "@utaori/lyrics"
 import type { LyricFileFormat } from "@utaori/lyrics/formats"
 
-import { updateTrack } from "@/modules/tracks/actions"
+import { type TrackWriter, updateTrack } from "@/modules/tracks/actions"
 import type { Track } from "@/modules/tracks/schema"
 import { getTrack } from "@/modules/tracks/store"
 import type { Services } from "@/services/services"
@@ -42,19 +42,25 @@ export function getActiveLyricFields(
   return { activeLyricId: lyric?.id ?? null, lyricTiming: lyric?.timing ?? "none" }
 }
 
-/**
- * Stores `lyric` and makes it its track's active version. Other versions are kept.
- * `trackChanges` are applied in the same write as the activation.
- */
+interface SaveOptions {
+  /** Applied in the same write as the activation. */
+  trackChanges?: Partial<Track>
+  /** Set by a job that saves lyrics for many tracks. */
+  batch?: TrackWriter
+}
+
+/** Stores `lyric` and makes it its track's active version. Other versions are kept. */
 export async function saveActiveLyric(
   services: Services,
   lyric: Lyric,
-  trackChanges: Partial<Track> = {}
+  { trackChanges, batch }: SaveOptions = {}
 ): Promise<void> {
   // The lyric is written first, so that activeLyricId never refers to a missing record.
   await writeLyric(services.storage, lyric)
   cacheLyricIfShown(lyric)
-  await updateTrack(services, lyric.trackId, { ...trackChanges, ...getActiveLyricFields(lyric) })
+  const changes = { ...trackChanges, ...getActiveLyricFields(lyric) }
+  if (batch) await batch.updateTrack(lyric.trackId, changes)
+  else await updateTrack(services, lyric.trackId, changes)
 }
 
 export function restoreLyricVersion(services: Services, lyric: Lyric): Promise<void> {

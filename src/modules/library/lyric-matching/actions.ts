@@ -1,3 +1,6 @@
+import { chunk } from "es-toolkit/array"
+
+import { runTrackBatch } from "@/modules/tracks/actions"
 import { useTracksStore } from "@/modules/tracks/store"
 import type { PickedFile } from "@/services/file-picker"
 import type { Services } from "@/services/services"
@@ -13,9 +16,12 @@ import {
 } from "./match-rows"
 import { type MatchJob, useLyricMatchingStore } from "./store"
 
+/** Imports run one at a time, because their order decides which version ends up active. */
+const CONCURRENCY: Record<MatchJob["kind"], number> = { reading: 8, importing: 1 }
+
 /**
- * Runs `createRow` for one item at a time, and resolves to the rows that it completed. Unless the
- * store was reset meanwhile, `getAllRows` turns those into the rows of the list.
+ * Runs `createRow` for each item, and resolves to the rows that it completed. Unless the store was
+ * reset meanwhile, `getAllRows` turns those into the rows of the list.
  */
 async function runJob<Item>(
   kind: MatchJob["kind"],
@@ -28,8 +34,8 @@ async function runJob<Item>(
   setState({ job, completedCount: 0, isStopRequested: false })
 
   const completedRows: MatchRow[] = []
-  for (const item of items) {
-    completedRows.push(await createRow(item))
+  for (const itemGroup of chunk(items, CONCURRENCY[kind])) {
+    completedRows.push(...(await Promise.all(itemGroup.map(createRow))))
     if (getState().job !== job) return completedRows
     if (getState().isStopRequested) break
     setState({ completedCount: completedRows.length })
@@ -62,13 +68,18 @@ export function assignTrack(uri: string, trackId: string | null): void {
 /** Resolves to the rows that it tried, each with its outcome. A failure does not stop the rest. */
 export function importMatchedFiles(services: Services): Promise<MatchRow[]> {
   const { rows } = useLyricMatchingStore.getState()
-  return runJob(
-    "importing",
-    getImportableRows(rows),
-    (row) => importRow(services, row),
-    (completedRows) => {
-      const completedRowsByUri = new Map(completedRows.map((row) => [row.uri, row]))
-      return rows.map((row) => completedRowsByUri.get(row.uri) ?? row)
-    }
+
+  function mergeRows(completedRows: MatchRow[]): MatchRow[] {
+    const completedRowsByUri = new Map(completedRows.map((row) => [row.uri, row]))
+    return rows.map((row) => completedRowsByUri.get(row.uri) ?? row)
+  }
+
+  return runTrackBatch(services, (batch) =>
+    runJob(
+      "importing",
+      getImportableRows(rows),
+      (row) => importRow(services, batch, row),
+      mergeRows
+    )
   )
 }

@@ -3,6 +3,7 @@ import { matchLyricFilesToTracks, parseLyricFile } from "@utaori/lyrics/formats"
 import { sortBy } from "es-toolkit/array"
 
 import { type ImportErrorCode, importLyricFile, readLyricFile } from "@/modules/lyrics/lyric-file"
+import type { TrackWriter } from "@/modules/tracks/actions"
 import type { Track } from "@/modules/tracks/schema"
 import type { PickedFile } from "@/services/file-picker"
 import type { Services } from "@/services/services"
@@ -26,7 +27,7 @@ export interface MatchRow {
   trackId: string | null
   /** Set when `status` is "invalid" or "failed". */
   errorCode?: ImportErrorCode
-  /** Null when `status` is "invalid". A parsed document would take ten times the memory. */
+  /** Null when `status` is "invalid". A parsed document would take several times the memory. */
   content: { bytes: Uint8Array; timing: LyricTiming; title?: string; artist?: string } | null
 }
 
@@ -67,9 +68,13 @@ export function getImportableRows(rows: readonly MatchRow[]): MatchRow[] {
 }
 
 /** Resolves to the row with the outcome as its status. */
-export async function importRow(services: Services, row: MatchRow): Promise<MatchRow> {
+export async function importRow(
+  services: Services,
+  batch: TrackWriter,
+  row: MatchRow
+): Promise<MatchRow> {
   if (!row.content || row.trackId === null) return row
-  const result = await importLyricFile(services, row.trackId, row.content.bytes)
+  const result = await importLyricFile(services, row.trackId, row.content.bytes, batch)
   if (!result.ok) return { ...row, status: "failed", errorCode: result.error.code }
   const status = result.warnings.length > 0 ? "importedWithWarnings" : "imported"
   return { ...row, status, errorCode: undefined }

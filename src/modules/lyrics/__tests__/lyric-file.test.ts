@@ -58,8 +58,11 @@ describe("title and artist tags", () => {
     expect(getTrack("kite")).toMatchObject({ title: "kite", artist: "Ren", album: null })
   })
 
-  it("are ignored when empty", async () => {
-    await importText(await createLibrary({ title: "kite", artist: "" }), "[ti:]\n[ar:]\n[00:01]red")
+  it.each([0, 301])("are ignored at a length of %i", async (length) => {
+    const tag = "a".repeat(length)
+    const services = await createLibrary({ title: "kite", artist: "" })
+
+    await importText(services, `[ti:${tag}]\n[ar:${tag}]\n[00:01]red`)
 
     expect(getTrack("kite")).toMatchObject({ title: "kite", artist: "" })
   })

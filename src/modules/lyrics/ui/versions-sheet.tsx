@@ -89,9 +89,12 @@ export function VersionsSheet({
               <Text className="font-medium">{source}</Text>
               <TimingChip timing={lyric.timing} />
             </View>
-            <Text className="text-sm text-muted">
-              {date} · {t("lyricImport.lineCount", { count: lyric.lines.length })}
-            </Text>
+            <View className="flex-row flex-wrap gap-x-3">
+              <Text className="text-sm text-muted">{date}</Text>
+              <Text className="text-sm text-muted">
+                {t("lyricImport.lineCount", { count: lyric.lines.length })}
+              </Text>
+            </View>
           </View>
           {isActive && <Icon icon={Tick02Icon} color="accent" />}
         </Pressable>
