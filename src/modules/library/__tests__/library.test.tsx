@@ -75,6 +75,7 @@ describe("adding music", () => {
     ]
 
     await addMusic(await launchLibrary(), [readFixture("tagged.m4a"), ...badFiles])
+    await advanceTime(500)
 
     for (const text of [
       "2 files couldn’t be added",

@@ -18,8 +18,7 @@ const textTagSchema = z.union([
   z.object({ text: z.string() }).transform((tag) => tag.text),
 ])
 const syltTagSchema = z.object({
-  // The higher content types are chords, events and trivia.
-  contentType: z.number().max(LyricsContentType.text),
+  contentType: z.number(),
   timeStampFormat: z.number(),
   syncText: z.array(z.object({ text: z.string(), timestamp: z.number() })),
 })
@@ -31,6 +30,8 @@ function getMp3FrameDurationMs(sampleRateHz: number = 44_100): number {
 function parseLyricTag(value: unknown, sampleRateHz: number | undefined): LyricParseResult | null {
   const syltTag = syltTagSchema.safeParse(value).data
   if (syltTag) {
+    // The higher content types are chords, events and trivia.
+    if (syltTag.contentType > LyricsContentType.text) return null
     const isInFrames = syltTag.timeStampFormat === TimestampFormat.mpegFrameNumber
     const unitMs = isInFrames ? getMp3FrameDurationMs(sampleRateHz) : 1
     return parseSyltEntries(

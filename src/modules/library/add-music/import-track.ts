@@ -69,7 +69,11 @@ export function relinkTrack(
   source: AudioSource,
   track: Track
 ): Promise<void> {
-  return storeAudio(services, { source, trackId: track.id, signal }, (fileFields) =>
-    batch.updateTrack(track.id, { ...fileFields, coverUri: fileFields.coverUri ?? track.coverUri })
-  )
+  return storeAudio(services, { source, trackId: track.id, signal }, async (fileFields) => {
+    const coverUri = fileFields.coverUri ?? track.coverUri
+    await batch.updateTrack(track.id, { ...fileFields, coverUri })
+    // The record is written, so a failure must not roll back. The file then goes with its track.
+    if (track.coverUri !== null && track.coverUri !== coverUri)
+      await services.fileStore.deleteFile(track.coverUri).catch(() => {})
+  })
 }

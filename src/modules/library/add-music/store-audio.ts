@@ -12,6 +12,7 @@ const MAX_AUDIO_SIZE_BYTES = 2 * 1024 ** 3
 /** Left free for the cover, the records and the user's next edits. */
 const RESERVED_SPACE_BYTES = 50 * 1024 ** 2
 const CHUNK_SIZE_BYTES = 1024 ** 2
+const STAGES = ["source", "tagged", "cover"] as const
 
 export interface AudioSource extends PickedFile {
   sizeBytes: number
@@ -94,7 +95,7 @@ async function copyWithPrefix(
 }
 
 /** The name starts with no track id, so start-up removes the file if the app is killed. */
-function getTemporaryPath(trackId: string, stage: "source" | "tagged"): string {
+function getTemporaryPath(trackId: string, stage: (typeof STAGES)[number]): string {
   return `${AUDIO_DIRECTORY}/${stage}-${trackId}`
 }
 
@@ -138,8 +139,13 @@ export async function storeAudio(
 ): Promise<void> {
   const { fileStore } = services
   const { source, trackId, signal } = request
-  const temporaryPaths = [getTemporaryPath(trackId, "source"), getTemporaryPath(trackId, "tagged")]
+  const temporaryPaths = STAGES.map((stage) => getTemporaryPath(trackId, stage))
   let uncommittedPaths: string[] = []
+
+  async function moveStagedFile(stagedPath: string, path: string): Promise<void> {
+    if (!fileStore.hasFile(path)) uncommittedPaths.push(path)
+    await fileStore.moveFile(fileStore.getUri(stagedPath), path)
+  }
 
   try {
     assertNotAborted(signal)
@@ -152,11 +158,11 @@ export async function storeAudio(
     let coverUri: string | null = null
     if (info.cover) {
       coverUri = `${COVER_DIRECTORY}/${fileStem}.${info.cover.format === "image/png" ? "png" : "jpg"}`
-      if (!fileStore.hasFile(coverUri)) uncommittedPaths.push(coverUri)
-      await fileStore.writeFile(coverUri, info.cover.data)
+      const stagedCoverPath = getTemporaryPath(trackId, "cover")
+      await fileStore.writeFile(stagedCoverPath, info.cover.data)
+      await moveStagedFile(stagedCoverPath, coverUri)
     }
-    uncommittedPaths.push(fileUri)
-    await fileStore.moveFile(fileStore.getUri(stagedPath), fileUri)
+    await moveStagedFile(stagedPath, fileUri)
 
     const { name: originalFileName, hash: sourceHash } = source
     await commit(

@@ -14,6 +14,9 @@ import type { ImportProgress } from "../add-music/import-files"
 import { useImportStore } from "../add-music/store"
 import { ImportSummarySheet } from "./import-summary-sheet"
 
+/** Outlasts the closing of the picker, and the gap in which one sheet replaces another. */
+const SUMMARY_DELAY_MS = 400
+
 function ProgressCard({ fileIndex, fileCount, fileName }: ImportProgress): ReactElement {
   const { t } = useTranslation()
   const isCancelling = useImportStore((state) => state.isCancelling)
@@ -49,8 +52,11 @@ export function ImportStatus(): ReactElement | null {
 
   useEffect(() => {
     if (!unseenSummary || !isFocused || isSheetOpen) return
-    useImportStore.setState({ unseenSummary: null })
-    void showSheet(<ImportSummarySheet summary={unseenSummary} />)
+    const timeoutId = setTimeout(() => {
+      useImportStore.setState({ unseenSummary: null })
+      void showSheet(<ImportSummarySheet summary={unseenSummary} />)
+    }, SUMMARY_DELAY_MS)
+    return () => clearTimeout(timeoutId)
   }, [unseenSummary, isFocused, isSheetOpen])
 
   return progress && <ProgressCard {...progress} />

@@ -13,6 +13,8 @@ import Animated, {
 
 import { useIsAppVisible } from "@/lib/use-is-app-visible"
 import { useIsPlaying } from "@/modules/playback/store"
+import type { Track } from "@/modules/tracks/schema"
+import { getPlaceholderColors } from "@/ui/colors"
 
 const BARS = [
   { restingScale: 0.45, durationMs: 420 },
@@ -47,7 +49,7 @@ function Bar({ restingScale, durationMs, isAnimating }: BarProps): ReactElement 
 }
 
 /** Covers the artwork of the current track. The bars move only while they are seen and it plays. */
-export function PlayingBars(): ReactElement {
+export function PlayingBars({ track }: { track: Track }): ReactElement {
   const isPlaying = useIsPlaying()
   const isFocused = useIsFocused()
   const isAppVisible = useIsAppVisible()
@@ -56,6 +58,8 @@ export function PlayingBars(): ReactElement {
   return (
     <View
       testID="playing-bars"
+      // An opaque fill hides the placeholder's note glyph, which would show between the bars.
+      style={track.coverUri === null && { backgroundColor: getPlaceholderColors(track.title)[1] }}
       className="absolute inset-0 flex-row items-center justify-center gap-0.75 rounded-lg bg-black/50"
     >
       {BARS.map((bar) => (

@@ -31,7 +31,7 @@ function TrackDetails({ track }: { track: Track }): ReactElement {
     <>
       <View className={cn(isUnavailable && "opacity-35")}>
         <TrackArtwork track={track} size={56} />
-        {isCurrent && <PlayingBars />}
+        {isCurrent && <PlayingBars track={track} />}
       </View>
       <View className="flex-1 gap-0.5">
         <Text

@@ -237,6 +237,15 @@ describe("relinking", () => {
     ])
   })
 
+  it("deletes the cover that it replaces", async () => {
+    const { services, track } = await addFile(THREE_FILES[0])
+    await services.fileStore.deleteFile(track.fileUri)
+
+    await addFiles(services, [THREE_FILES[1]], { relinkTarget: track })
+
+    expect(services.fileStore.listFiles("covers")).toEqual([listTracks()[0].coverUri])
+  })
+
   it("writes a seek table", async () => {
     const { services, track } = await addUnavailableTrack(THREE_FILES[0])
 
