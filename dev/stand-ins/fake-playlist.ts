@@ -25,6 +25,7 @@ export class FakePlaylist implements Playlist {
   isPlaying = false
   private readonly options: FakePlaylistOptions
   private readonly listeners = new Set<(status: PlaylistStatus) => void>()
+  private readonly pendingStatuses: PlaylistStatus[] = []
   private readonly statusTimer: ReturnType<typeof setInterval>
   private bufferingTimer: ReturnType<typeof setTimeout> | undefined
   private state: "loading" | "seeking" | "ready" | "ended" | "failed" = "ended"
@@ -202,9 +203,13 @@ export class FakePlaylist implements Playlist {
     this.emitStatus({ didJustFinish: true })
   }
 
-  /** The status is captured now and delivered later, as a native event is. */
+  /** The status is captured now and delivered later, in order, as a native event is. */
   private emitStatus(overrides?: Partial<PlaylistStatus>): void {
-    const status = { ...this.currentStatus, ...overrides }
-    setTimeout(() => this.listeners.forEach((listener) => listener(status)), 0)
+    this.pendingStatuses.push({ ...this.currentStatus, ...overrides })
+    setTimeout(() => {
+      for (const status of this.pendingStatuses.splice(0)) {
+        this.listeners.forEach((listener) => listener(status))
+      }
+    }, 0)
   }
 }
