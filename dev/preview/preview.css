@@ -42,3 +42,8 @@ textarea {
 input {
   min-width: 0;
 }
+
+/* With `hidden`, scrolling a control into view while a sheet resizes lifts the whole sheet. */
+[data-vaul-detached-wrapper] {
+  overflow: clip !important;
+}
