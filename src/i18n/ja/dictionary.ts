@@ -29,7 +29,8 @@ export const dictionary = {
   translate: "翻訳",
   translateLine: "この行を翻訳",
   translateOnWeb: "ウェブで翻訳",
-  loopLine: "行をリピート",
+  loop: "リピート",
+  loopLine: "この行をリピート",
   stopLooping: "リピート解除",
   correction: {
     title: "読みを修正",

@@ -24,6 +24,7 @@ interface CorrectionFormProps {
   lyric: Lyric
   lineIndex: number
   result: LookupResult
+  color: string
   onSaved: (lyric: Lyric) => void
   onCancel: () => void
 }
@@ -33,6 +34,7 @@ export function CorrectionForm({
   lyric,
   lineIndex,
   result: { token, alternativeReadings },
+  color,
   onSaved,
   onCancel,
 }: CorrectionFormProps): ReactElement {
@@ -64,7 +66,7 @@ export function CorrectionForm({
   return (
     <View className="gap-3">
       <View accessible className="items-center rounded-xl bg-foreground/6 p-3">
-        <Text className="text-center text-sm font-semibold text-accent-soft-foreground">
+        <Text className="text-center text-sm font-semibold" style={{ color }}>
           {reading ?? "…"}
         </Text>
         <Text className="text-center text-[32px] leading-10.5 font-bold">{token.surface}</Text>

@@ -64,6 +64,7 @@ export function DictionarySheet({ initialLyric, selection }: DictionarySheetProp
           lyric={lyric}
           lineIndex={lineIndex}
           result={result}
+          color={VOICE_COLORS[line.voice]}
           onSaved={showCorrectedLyric}
           onCancel={() => setIsCorrecting(false)}
         />

@@ -43,7 +43,7 @@ export function EntryCards({ match }: { match: DictionaryMatch }): ReactElement 
         <EntryCard
           label={t("dictionary.partOfSpeech")}
           value={partsOfSpeech.join(t("dictionary.listSeparator"))}
-          className="grow-3 basis-26"
+          className="grow-3 basis-29"
           valueClassName="text-sm leading-4.5"
         />
       )}

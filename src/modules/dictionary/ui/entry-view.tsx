@@ -1,10 +1,10 @@
 import PencilEdit02Icon from "@hugeicons/core-free-icons/PencilEdit02Icon"
 import SearchRemoveIcon from "@hugeicons/core-free-icons/SearchRemoveIcon"
-import { type Inflection, INFLECTION_LABELS } from "@utaori/japanese"
+import { type DictionaryMatch, type Inflection, INFLECTION_LABELS } from "@utaori/japanese"
 import type { LyricLine } from "@utaori/lyrics"
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { Pressable, View } from "react-native"
 
 import { PlayButton } from "@/modules/playback/ui/play-button"
 import { setAlpha, VOICE_COLORS } from "@/ui/colors"
@@ -16,7 +16,7 @@ import { canHaveReading } from "../corrections"
 import type { LookupResult } from "../lookup"
 import { useLabelLanguage } from "../use-label-language"
 import { EntryCards } from "./entry-cards"
-import { SenseList } from "./sense-list"
+import { SenseRow } from "./sense-row"
 import { WordHeading } from "./word-heading"
 
 function InflectionChips({
@@ -44,6 +44,29 @@ function InflectionChips({
       </Text>
     </View>
   ))
+}
+
+function MatchDetails({ match, color }: { match: DictionaryMatch; color: string }): ReactElement {
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null)
+  return (
+    <>
+      <Pressable accessible={false} tabIndex={-1} onPress={() => setSelectedIndex(null)}>
+        <EntryCards match={match} />
+      </Pressable>
+      <View>
+        {match.senses.map((sense, senseIndex) => (
+          <SenseRow
+            key={senseIndex}
+            sense={sense}
+            senseNumber={senseIndex + 1}
+            color={color}
+            isSelected={senseIndex === selectedIndex}
+            onSelectedChange={(isSelected) => setSelectedIndex(isSelected ? senseIndex : null)}
+          />
+        ))}
+      </View>
+    </>
+  )
 }
 
 function NoEntry(): ReactElement {
@@ -95,14 +118,7 @@ export function EntryView({ line, result, onCorrectReading }: EntryViewProps): R
           )}
         </View>
       </View>
-      {match ? (
-        <>
-          <EntryCards match={match} />
-          <SenseList key={match.entryId} senses={match.senses} color={color} />
-        </>
-      ) : (
-        <NoEntry />
-      )}
+      {match ? <MatchDetails key={match.entryId} match={match} color={color} /> : <NoEntry />}
     </>
   )
 }

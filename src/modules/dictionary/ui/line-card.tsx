@@ -32,10 +32,10 @@ function LoopPill({ lineLoop }: { lineLoop: LineLoop }): ReactElement {
   return (
     <Pill
       icon={RepeatOne01Icon}
-      label={t(isLooping ? "dictionary.stopLooping" : "dictionary.loopLine")}
+      label={t("dictionary.loop")}
+      aria-label={t(isLooping ? "dictionary.stopLooping" : "dictionary.loopLine")}
       isSelected={isLooping}
       disabled={!isCurrentTrack}
-      className="shrink"
       onPress={isLooping ? stopLineLoop : startLoop}
     />
   )
@@ -67,13 +67,12 @@ export function LineCard({ line, wordRange, lineLoop }: LineCardProps): ReactEle
           {translation}
         </Text>
       )}
-      <View className="mt-1 flex-row gap-1.5">
+      <View className="mt-1 flex-row flex-wrap gap-x-1.5">
         {lineLoop && <LoopPill lineLoop={lineLoop} />}
         <Pill
           icon={TranslateIcon}
           label={t("dictionary.translate")}
           aria-label={t("dictionary.translateLine")}
-          className="shrink"
           onPress={() => openTranslation(text, "ja")}
         />
         <CopyPill isIconOnly text={text} label={t("dictionary.copyLine")} />
