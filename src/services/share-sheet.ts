@@ -15,7 +15,9 @@ export interface ShareSheet {
 export const expoShareSheet: ShareSheet = {
   async shareFile(fileName, chunks) {
     // The file stays in the cache, because an Android app can read it after the sheet has closed.
-    const file = new File(Paths.cache, "shared", fileName)
+    const directoryUri = Paths.join(Paths.cache, "shared")
+    // Paths.join leaves "[", "]" and "^" unescaped, and java.net.URI rejects them.
+    const file = new File(`${directoryUri}/${encodeURIComponent(fileName)}`)
     file.create({ intermediates: true, overwrite: true })
     try {
       for await (const chunk of chunks) await file.write(chunk, { append: true })
