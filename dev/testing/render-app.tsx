@@ -58,7 +58,7 @@ export async function press(name, role = "button") {
 export async function adjustSlider(name, stepCount) {
   const actionName = stepCount > 0 ? "increment" : "decrement"
   for (let step = 0; step < Math.abs(stepCount); step++) {
-    await fireEvent(screen.getByRole("slider", { name }), "accessibilityAction", {
+    await fireEvent(screen.getByRole("adjustable", { name }), "accessibilityAction", {
       nativeEvent: { actionName },
     })
   }

@@ -69,8 +69,9 @@ defineScreens("error screen", async ({ page, capture }) => {
   await page.addInitScript(() => {
     // React logs the error that the boundary catches.
     console.error = () => {}
-    Storage.prototype.getItem = () => {
-      throw new Error("database is locked")
+    Storage.prototype.getItem = (key) => {
+      if (key.startsWith("track:")) throw new Error("database is locked")
+      return null
     }
   })
   await page.reload()

@@ -8,7 +8,8 @@ export function getAdjustableProps(
 ): ViewProps {
   return {
     accessible: true,
-    role: "slider",
+    // On iOS, role="slider" does not set the adjustable trait.
+    accessibilityRole: "adjustable",
     "aria-label": label,
     "aria-valuetext": valueText,
     accessibilityActions: [{ name: "increment" }, { name: "decrement" }],

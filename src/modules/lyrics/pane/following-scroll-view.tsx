@@ -8,7 +8,7 @@ import { useSpringScroll } from "./use-spring-scroll"
 const RESUME_DELAY_MS = 3000
 /** While the user scrolls, the window moves in steps of this many rows. */
 const WINDOW_STEP = 3
-const EDGE_PADDING = 40
+const EDGE_PADDING = 28
 
 interface FollowingScrollViewProps {
   /** Must not change while mounted. */
@@ -48,9 +48,15 @@ export function FollowingScrollView({
   const padding = focusedIndex < 0 ? EDGE_PADDING : viewportHeight / 2
   const { startIndex, endIndex, heightAbove, heightBelow } = geometry.getWindow(centerIndex)
 
+  function getTopAlignedOffset(rowIndex: number): number {
+    return padding + geometry.getTopY(rowIndex) - EDGE_PADDING
+  }
+
   function scrollToTargetRow(): void {
-    if (isFollowing) scrollToOffset(geometry.getCenterY(focusedIndex))
-    if (pinnedIndex >= 0) scrollToOffset(padding + geometry.getTopY(pinnedIndex) - EDGE_PADDING)
+    if (pinnedIndex >= 0) scrollToOffset(getTopAlignedOffset(pinnedIndex))
+    if (!isFollowing) return
+    // Centering a row that is taller than the viewport would hide its start.
+    scrollToOffset(Math.min(geometry.getCenterY(focusedIndex), getTopAlignedOffset(focusedIndex)))
   }
 
   function restartResumeTimer(): void {

@@ -20,6 +20,19 @@ import { SegmentText, type SegmentTypography } from "./segment-text"
 import { useDoubleTap } from "./use-double-tap"
 
 const BACKGROUND_LINE_SCALE = 0.7
+const SPACE_WIDTH_RATIO = 0.27
+const ROMAJI_GAP_RATIO = 0.18
+
+function getGapWidth(
+  precedingSegment: LineSegment | undefined,
+  { fontSize, hasRomaji }: SegmentTypography
+): number {
+  return (
+    fontSize *
+    ((precedingSegment?.hasTrailingSpace ? SPACE_WIDTH_RATIO : 0) +
+      (hasRomaji ? ROMAJI_GAP_RATIO : 0))
+  )
+}
 
 interface LyricLineViewProps extends LineHandlers {
   row: LineRow
@@ -55,7 +68,8 @@ export const LyricLineView = memo(function LyricLineView({
     hasRomaji: !!showRomaji && segments.some((segment) => segment.romaji !== ""),
     isRightToLeft: isRightToLeft(line.text),
   }
-  const isRightAligned = typography.isRightToLeft !== (line.voice % 2 === 0)
+  const isEndAligned = line.voice % 2 === 0
+  const isRightAligned = typography.isRightToLeft !== isEndAligned
   const alignment = isRightAligned ? "right" : "left"
   const captions = [
     showRomaji && !typography.hasRomaji && line.romaji,
@@ -85,22 +99,18 @@ export const LyricLineView = memo(function LyricLineView({
     else seekToLine()
   }
 
-  function renderSegment(segment: LineSegment): ReactElement {
+  function renderSegment(segment: LineSegment, index: number): ReactElement {
     const isSelected =
       selectedRange &&
       selectedRange.startOffset < segment.endOffset &&
       selectedRange.endOffset > segment.startOffset
-    const gap =
-      typography.fontSize *
-      ((segment.hasTrailingSpace ? 0.27 : 0) + (typography.hasRomaji ? 0.18 : 0))
+    // The gap is on the side away from the alignment, so that wrapped rows stay flush.
+    const gap = getGapWidth(segments[isEndAligned ? index - 1 : index], typography)
     return (
       <Pressable
         key={segment.startOffset}
         accessible={false}
-        style={[
-          styles.segment,
-          typography.isRightToLeft ? { marginLeft: gap } : { marginRight: gap },
-        ]}
+        style={[styles.segment, isRightAligned ? { marginLeft: gap } : { marginRight: gap }]}
         onPress={() => handleTap(() => pressWord(segment))}
       >
         {isSelected && <View testID="selected-word" style={styles.selection} />}
@@ -135,6 +145,8 @@ export const LyricLineView = memo(function LyricLineView({
         })),
       ]}
       onAccessibilityAction={handleAccessibilityAction}
+      // VoiceOver calls this instead of the "activate" action.
+      onAccessibilityTap={seekToLine}
       onPress={() => handleTap()}
     >
       <Animated.View
@@ -149,7 +161,7 @@ export const LyricLineView = memo(function LyricLineView({
           style={[
             styles.segments,
             typography.isRightToLeft && styles.reversed,
-            line.voice % 2 === 0 && styles.endAligned,
+            isEndAligned && styles.endAligned,
           ]}
         >
           {segments.map(renderSegment)}

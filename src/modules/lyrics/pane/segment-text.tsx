@@ -48,13 +48,20 @@ export function SegmentText({
   const cells = hasFurigana
     ? segment.cells
     : [{ text: segment.cells.map((cell) => cell.text).join("") }]
-  const glowStyle = hasGlow && [styles.glow, { textShadowColor: color }]
+  const glowStyle = hasGlow && [
+    styles.glow,
+    {
+      textShadowColor: color,
+      textShadowRadius: GLOW_RADIUS,
+      textShadowOffset: { width: 0, height: 0 },
+    },
+  ]
 
   return (
     <View style={styles.column}>
       <View style={styles.cells}>
         {cells.map(({ text, furigana }: LineSegment["cells"][number], cellIndex) => (
-          <View key={cellIndex} style={styles.cell}>
+          <View key={cellIndex} style={[styles.column, !furigana && styles.wrappingCell]}>
             {hasFurigana && (
               <GlyphRun
                 fontSize={fontSize * FURIGANA_SIZE_RATIO}
@@ -81,7 +88,7 @@ export function SegmentText({
 const styles = StyleSheet.create({
   column: { alignItems: "center" },
   cells: { flexDirection: "row", maxWidth: "100%" },
-  cell: { alignItems: "center", flexShrink: 1 },
+  wrappingCell: { flexShrink: 1 },
   text: { fontFamily: "Inter", fontWeight: "700", userSelect: "none" },
   furigana: { fontWeight: "600", marginBottom: -3 },
   generated: { opacity: 0.7 },
@@ -90,7 +97,5 @@ const styles = StyleSheet.create({
   glow: {
     padding: GLOW_RADIUS,
     margin: -GLOW_RADIUS,
-    textShadowRadius: GLOW_RADIUS,
-    textShadowOffset: { width: 0, height: 0 },
   },
 })

@@ -55,7 +55,13 @@ export function PlayerView({ track }: { track: Track }): ReactElement {
 
       <View className="px-6 pb-3">
         <LinearGradient
-          colors={[bottomColor, setAlpha(bottomColor, 0)]}
+          colors={[
+            bottomColor,
+            setAlpha(bottomColor, 0.85),
+            setAlpha(bottomColor, 0.5),
+            setAlpha(bottomColor, 0.18),
+            setAlpha(bottomColor, 0),
+          ]}
           style={StyleSheet.absoluteFill}
         />
         <View className="flex-row gap-1.5">
