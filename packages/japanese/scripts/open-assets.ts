@@ -22,8 +22,9 @@ export function openGeneratedAsset(fileName: string): ByteSource {
   return {
     sizeBytes: fstatSync(fileDescriptor).size,
     readBytes(offset, length) {
-      const bytes = new Uint8Array(length)
-      return bytes.subarray(0, readSync(fileDescriptor, bytes, 0, length, offset))
+      const bytes = Buffer.allocUnsafe(length)
+      const readCount = readSync(fileDescriptor, bytes, 0, length, offset)
+      return readCount === length ? bytes : bytes.subarray(0, readCount)
     },
   }
 }

@@ -6,16 +6,11 @@ import {
   type Posting,
 } from "../../src/assets/dictionary-format"
 import { convertToHiragana } from "../../src/text/kana"
-import { normalizeLine } from "../../src/text/normalize-line"
-import { groupByKey } from "../group-by"
-import type { LexiconModel } from "../lexicon/base-model"
+import { normalizeText } from "../../src/text/normalize-line"
+import { addToGroup, groupByKey } from "../group-by"
 import type { EdictRow } from "../sources/edict"
 import { encodeHashTable, type HashRecord } from "./encode-hash-table"
-import { getRarity } from "./entry-rarity"
-
-interface KeyedPosting extends Posting {
-  key: string
-}
+import type { GetRarity } from "./entry-rarity"
 
 // こう is the reading of over 100 entries, and a lookup reads every posting of its key.
 const MAX_POSTINGS_PER_KEY = 32
@@ -36,52 +31,55 @@ function createEntry(id: number, rows: readonly EdictRow[]): DictEntry {
   }
 }
 
-function createIndexRecord([key, postings]: [string, KeyedPosting[]]): HashRecord {
-  const sortedPostings = postings.toSorted((first, second) => first.rarity - second.rarity)
-  const postingsByEntry = groupByKey(sortedPostings, ({ offset }) => offset)
-  const uniquePostings = Array.from(postingsByEntry.values(), (group) => group[0]!)
-  return [key, encodePostings(uniquePostings.slice(0, MAX_POSTINGS_PER_KEY))]
+/** Groups the rows of one headword by their senses, with the most usual reading first. */
+function groupHomographs(getRarity: GetRarity, rows: EdictRow[]): EdictRow[][] {
+  if (rows.length === 1) return [rows]
+  rows.sort(
+    (first, second) => getRarity(first, first.headword) - getRarity(second, second.headword)
+  )
+  return [...groupByKey(rows, ({ senses }) => senses.map(({ text }) => text).join()).values()]
+}
+
+/** An entry is indexed under its headword and under each of its readings. */
+function getRarityByKey(getRarity: GetRarity, rows: readonly EdictRow[]): Map<string, number> {
+  const rarityByKey = new Map<string, number>()
+  for (const row of rows) {
+    for (const surface of [row.headword, row.reading]) {
+      const key = convertToHiragana(normalizeText(surface))
+      if (!rarityByKey.has(key)) rarityByKey.set(key, getRarity(row, surface))
+    }
+  }
+  return rarityByKey
+}
+
+function createIndexRecord([key, postings]: [string, Posting[]]): HashRecord {
+  postings.sort((first, second) => first.rarity - second.rarity)
+  return [key, encodePostings(postings.slice(0, MAX_POSTINGS_PER_KEY))]
 }
 
 export function encodeDictionary(
   edictRows: readonly EdictRow[],
-  model: LexiconModel
+  getRarity: GetRarity
 ): { entries: string; index: Uint8Array } {
+  const rowsByHeadword = groupByKey(edictRows, ({ headword }) => headword)
+  const rowGroups = [...rowsByHeadword.values()].flatMap((rows) => groupHomographs(getRarity, rows))
+  const postingsByKey = new Map<string, Posting[]>()
   const lines: string[] = []
-  const postings: KeyedPosting[] = []
-  const rowGroups = groupByKey(
-    edictRows,
-    (row) => `${row.headword} ${row.senses.map(({ text }) => text).join()}`
-  )
   let offset = 0
-  for (const rows of rowGroups.values()) {
-    rows.sort(
-      (first, second) =>
-        getRarity(model, first, first.headword) - getRarity(model, second, second.headword)
-    )
+  for (const rows of rowGroups) {
     const line = `${JSON.stringify(createEntry(lines.length + 1, rows))}\n`
+    lines.push(line)
     const lengthBytes = Buffer.byteLength(line)
     const checksum = getLineChecksum(line)
-    for (const row of rows) {
-      for (const surface of new Set([row.headword, row.reading])) {
-        const key = convertToHiragana(normalizeLine(surface).text)
-        postings.push({
-          key,
-          offset,
-          lengthBytes,
-          checksum,
-          rarity: getRarity(model, row, surface),
-        })
-      }
+    const rarityByKey = getRarityByKey(getRarity, rows)
+    if (lines.length === rowGroups.length) rarityByKey.set(LAST_ENTRY_KEY, 0)
+    for (const [key, rarity] of rarityByKey) {
+      addToGroup(postingsByKey, key, { offset, lengthBytes, checksum, rarity })
     }
-    lines.push(line)
     offset += lengthBytes
   }
-
-  const records = Array.from(
-    groupByKey(postings, ({ key }) => key),
-    createIndexRecord
-  )
-  records.push([LAST_ENTRY_KEY, encodePostings(postings.slice(-1))])
-  return { entries: lines.join(""), index: encodeHashTable(records) }
+  return {
+    entries: lines.join(""),
+    index: encodeHashTable(Array.from(postingsByKey, createIndexRecord)),
+  }
 }

@@ -12,44 +12,47 @@ import {
 
 export type HashRecord = [key: string, units: number[]]
 
-const RECORDS_PER_BUCKET = 12
+const RECORDS_PER_BUCKET = 6
 
-function encodeBucket(records: readonly HashRecord[], bucketIndex: number): Uint32Array {
-  const unitCount = records.reduce(
-    (sum, [, value]) => sum + RECORD_HEADER_UNIT_COUNT + value.length,
-    CHECKSUM_UNIT_COUNT
-  )
-  const words = new Uint32Array(Math.ceil(unitCount / 2))
-  const units = new Uint16Array(words.buffer)
+function getBucketSizeBytes(records: readonly HashRecord[]): number {
+  let unitCount = CHECKSUM_UNIT_COUNT
+  for (const [, value] of records) unitCount += RECORD_HEADER_UNIT_COUNT + value.length
+  return Math.ceil(unitCount / 2) * Uint32Array.BYTES_PER_ELEMENT
+}
+
+function writeRecords(records: readonly HashRecord[], bucketUnits: Uint16Array): void {
   const fingerprints: number[] = []
   let index = CHECKSUM_UNIT_COUNT
   for (const [key, value] of records) {
     const fingerprint = getFingerprint(key)
     if (fingerprints.includes(fingerprint)) {
-      throw new Error(`key ${key} has the fingerprint of another key in bucket ${bucketIndex}`)
+      throw new Error(`key ${key} has the fingerprint of another key in its bucket`)
     }
     fingerprints.push(fingerprint)
-    units.set([...encodeUint32(fingerprint), value.length], index)
-    units.set(value, index + RECORD_HEADER_UNIT_COUNT)
-    index += RECORD_HEADER_UNIT_COUNT + value.length
+    for (const unit of encodeUint32(fingerprint)) bucketUnits[index++] = unit
+    bucketUnits[index++] = value.length
+    for (const unit of value) bucketUnits[index++] = unit
   }
-  words[0] = getBucketChecksum(words, bucketIndex)
-  return words
 }
 
 /** Returns the bytes of a file that `openHashTable` reads. Keys must be unique. */
 export function encodeHashTable(records: readonly HashRecord[]): Uint8Array {
   const bucketCount = Math.ceil(records.length / RECORDS_PER_BUCKET)
-  const recordsByBucket = Array.from({ length: bucketCount }, (): HashRecord[] => [])
-  for (const record of records)
-    recordsByBucket[getBucketIndex(record[0], bucketCount)]!.push(record)
-  const buckets = recordsByBucket.map(encodeBucket)
+  const buckets = Array.from({ length: bucketCount }, (): HashRecord[] => [])
+  for (const record of records) buckets[getBucketIndex(record[0], bucketCount)]!.push(record)
 
-  const directory = new Uint32Array(bucketCount + 1)
-  directory[0] = HEADER_SIZE_BYTES + directory.byteLength
-  buckets.forEach((bucket, bucketIndex) => {
-    directory[bucketIndex + 1] = directory[bucketIndex]! + bucket.byteLength
-  })
-  const header = Uint32Array.of(MAGIC_NUMBER, FORMAT_VERSION, directory[bucketCount]!, bucketCount)
-  return Buffer.concat([header, directory, ...buckets].map(({ buffer }) => new Uint8Array(buffer)))
+  const directory = [HEADER_SIZE_BYTES + (bucketCount + 1) * Uint32Array.BYTES_PER_ELEMENT]
+  for (const bucket of buckets) directory.push(directory.at(-1)! + getBucketSizeBytes(bucket))
+  const sizeBytes = directory.at(-1)!
+  const buffer = new ArrayBuffer(sizeBytes)
+  new Uint32Array(buffer).set([MAGIC_NUMBER, FORMAT_VERSION, sizeBytes, bucketCount, ...directory])
+
+  for (const [bucketIndex, bucket] of buckets.entries()) {
+    const offset = directory[bucketIndex]!
+    writeRecords(bucket, new Uint16Array(buffer, offset))
+    const wordCount = (directory[bucketIndex + 1]! - offset) / Uint32Array.BYTES_PER_ELEMENT
+    const words = new Int32Array(buffer, offset, wordCount)
+    words[0] = getBucketChecksum(words, bucketIndex)
+  }
+  return new Uint8Array(buffer)
 }

@@ -1,25 +1,21 @@
-import { CONTEXT_IDS, createLexiconEntry } from "../../src/assets/lexicon-format"
+import { CONTEXT_IDS } from "../../src/assets/lexicon-format"
 import { COUNTERS } from "../../src/readings/counters"
 import { matchNumeral } from "../../src/readings/numerals"
-import { getScript } from "../../src/text/script"
-import { groupByKey } from "../group-by"
 import type { EdictRow } from "../sources/edict"
-import { type LexiconRow, readConnectionCosts, readIpadic } from "../sources/ipadic"
-import { readKanjidic } from "../sources/kanjidic"
+import { readConnectionCosts, readIpadic } from "../sources/ipadic"
+import type { KanjidicRow } from "../sources/kanjidic"
 import { createConjugator } from "./conjugate-word"
+import { createCounterRows, restrictCounters } from "./counter-rows"
+import { createDerivedVerbRows } from "./derived-verbs"
 import { createEdictWordRows } from "./edict-words"
+import { removeRareKanaSpellings } from "./kana-spellings"
 import { createKanjiFallbackRows } from "./kanji-fallbacks"
+import { addRows, createModel, type LexiconModel } from "./model"
+import { applyReadingPriors } from "./reading-priors"
+import { createRendakuRows } from "./rendaku"
+import type { LexiconRow } from "./row"
 
-/** The contents of lexicon.bin, in a form that training and preferences can change. */
-export interface LexiconModel {
-  /** Every prefix of a surface is also a key, with no rows unless it is a surface itself. */
-  rowsBySurface: Map<string, LexiconRow[]>
-  connectionCosts: Int16Array[]
-  readingsByKanji: Map<string, string[]>
-}
-
-const MAX_PROPER_NOUN_LENGTH = 4
-const COUNTER_COST = 9500
+const MAX_PROPER_NOUN_LENGTH = 5
 
 function isUsefulRow({ surface, reading, partOfSpeech }: LexiconRow): boolean {
   if (partOfSpeech === "punctuation" || !/^[ぁ-ゖー]+$/.test(reading)) return false
@@ -27,39 +23,7 @@ function isUsefulRow({ surface, reading, partOfSpeech }: LexiconRow): boolean {
   // The analyzer builds these from its own tables.
   if (partOfSpeech === "numeral" && matchNumeral(surface, 0) === surface) return false
   if (partOfSpeech === "counter" && surface in COUNTERS) return false
-  return surface.split("").every((_, index) => getScript(surface, index) !== "other")
-}
-
-function createCounterRows(): LexiconRow[] {
-  return Object.entries(COUNTERS).map(([surface, { reading }]) => ({
-    surface,
-    ...createLexiconEntry({
-      reading,
-      lemma: surface,
-      partOfSpeech: "counter",
-      contextId: CONTEXT_IDS.counter,
-      cost: COUNTER_COST,
-    }),
-  }))
-}
-
-/** Of rows with one reading and context id, only the cheapest can be on a best path. */
-function removeDominatedRows(rows: readonly LexiconRow[]): LexiconRow[] {
-  const sortedRows = rows.toSorted((first, second) => first.cost - second.cost)
-  const groups = groupByKey(sortedRows, ({ reading, contextId }) => reading + contextId)
-  return Array.from(groups.values(), (group) => group[0]!)
-}
-
-function indexRows(rows: readonly LexiconRow[]): Map<string, LexiconRow[]> {
-  const rowsBySurface = new Map<string, LexiconRow[]>()
-  for (const [surface, surfaceRows] of groupByKey(rows, (row) => row.surface)) {
-    rowsBySurface.set(surface, removeDominatedRows(surfaceRows))
-    for (let length = 1; length < surface.length; length++) {
-      const prefix = surface.slice(0, length)
-      if (!rowsBySurface.has(prefix)) rowsBySurface.set(prefix, [])
-    }
-  }
-  return rowsBySurface
+  return /^[ぁ-ゖァ-ヺー々〆〇一-鿿]+$/.test(surface)
 }
 
 /** A lyric line or phrase may end a sentence or only a clause, so a boundary is the cheaper one. */
@@ -76,23 +40,20 @@ function mergeBoundaryContexts(connectionCosts: Int16Array[]): Int16Array[] {
 }
 
 /** Combines IPADIC, EDICT and KANJIDIC, before trained costs and lyric preferences. */
-export function buildBaseModel(edictRows: readonly EdictRow[]): LexiconModel {
+export function buildBaseModel(
+  edictRows: readonly EdictRow[],
+  kanjidicRows: readonly KanjidicRow[]
+): LexiconModel {
   const ipadicRows = readIpadic()
-  const kanjidicRows = readKanjidic()
   const conjugateWord = createConjugator(ipadicRows)
-  const rows = ipadicRows
-    .concat(createEdictWordRows(edictRows, ipadicRows, conjugateWord))
-    .concat(kanjidicRows.flatMap(createKanjiFallbackRows))
-    .filter(isUsefulRow)
-    .concat(createCounterRows())
-  return {
-    rowsBySurface: indexRows(rows),
-    connectionCosts: mergeBoundaryContexts(readConnectionCosts()),
-    readingsByKanji: new Map(
-      kanjidicRows.map(({ kanji, onReadings, kunReadings }) => [
-        kanji,
-        [...new Set([...onReadings, ...kunReadings.map(({ stem }) => stem)])],
-      ])
-    ),
-  }
+  const model = createModel(mergeBoundaryContexts(readConnectionCosts()), kanjidicRows)
+  addRows(model, removeRareKanaSpellings(ipadicRows, edictRows).filter(isUsefulRow))
+  addRows(model, createEdictWordRows(edictRows, model, conjugateWord).filter(isUsefulRow))
+  addRows(model, createDerivedVerbRows(edictRows, kanjidicRows, conjugateWord))
+  addRows(model, createRendakuRows(edictRows))
+  addRows(model, createCounterRows())
+  addRows(model, kanjidicRows.flatMap(createKanjiFallbackRows))
+  applyReadingPriors(model, edictRows)
+  restrictCounters(model)
+  return model
 }

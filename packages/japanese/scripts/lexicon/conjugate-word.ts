@@ -1,4 +1,4 @@
-import type { LexiconRow } from "../sources/ipadic"
+import type { LexiconRow } from "./row"
 
 /** Returns a row per stem of a word with EDICT's `tag`, and none if the tag does not conjugate. */
 export type ConjugateWord = (
@@ -30,11 +30,7 @@ export function createConjugator(ipadicRows: readonly LexiconRow[]): ConjugateWo
   const templatesByTag = new Map(
     Object.entries(TEMPLATE_LEMMAS).map(([tag, templateLemma]) => [
       tag,
-      ipadicRows.filter(
-        // Only an ichidan verb has a stem without okurigana.
-        ({ lemma, surface }) =>
-          lemma === templateLemma && (tag === "v1" || tag === "adj-i" || surface.length > 1)
-      ),
+      ipadicRows.filter(({ lemma }) => lemma === templateLemma),
     ])
   )
   return (lemma, reading, tag, cost) =>

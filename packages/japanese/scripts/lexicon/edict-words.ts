@@ -1,13 +1,10 @@
-import {
-  CONTEXT_IDS,
-  createLexiconEntry,
-  type TokenPartOfSpeech,
-} from "../../src/assets/lexicon-format"
+import { CONTEXT_IDS, type TokenPartOfSpeech } from "../../src/assets/lexicon-format"
 import { convertToHiragana } from "../../src/text/kana"
 import { containsKanji } from "../../src/text/script"
 import type { EdictRow } from "../sources/edict"
-import type { LexiconRow } from "../sources/ipadic"
 import type { ConjugateWord } from "./conjugate-word"
+import type { LexiconModel } from "./model"
+import { createRow, isFreeWord, type LexiconRow } from "./row"
 
 const UNINFLECTED_CONTEXTS: Record<string, [TokenPartOfSpeech, number]> = {
   n: ["noun", CONTEXT_IDS.noun],
@@ -50,6 +47,8 @@ function getSurfaces(row: EdictRow): string[] {
     const isMimetic = /^(..)\1$|^...?っと$/.test(row.headword)
     return (row.isCommon || isMimetic) && row.headword.length >= 3 ? [row.headword] : []
   }
+  // 男達 is a plural, not the rare おとこだて.
+  if (!row.isCommon && row.headword.endsWith("達")) return []
   const isCommonInKana = row.isCommon && row.isUsuallyKana && row.reading.length >= 4
   return isCommonInKana ? [row.headword, row.reading] : [row.headword]
 }
@@ -64,36 +63,29 @@ function createRows(row: EdictRow, surface: string, conjugateWord: ConjugateWord
     const hasParticleKana =
       partOfSpeech !== "noun" && surface.endsWith("は") && !surface.endsWith("はは")
     const cost = COSTS.noun + extraCost
-    return {
-      surface,
-      ...createLexiconEntry({
-        reading,
-        lemma: surface,
-        partOfSpeech,
-        hasParticleKana,
-        contextId,
-        cost,
-      }),
-    }
+    return { ...createRow(surface, reading, partOfSpeech, contextId, cost), hasParticleKana }
   })
 }
 
 /** Returns rows for the words and spellings that only EDICT has, such as 想い出 and 泪. */
 export function createEdictWordRows(
   edictRows: readonly EdictRow[],
-  ipadicRows: readonly LexiconRow[],
+  model: LexiconModel,
   conjugateWord: ConjugateWord
 ): LexiconRow[] {
-  const ipadicWords = new Set(
-    ipadicRows
-      .filter(({ partOfSpeech, isDependent }) => partOfSpeech !== "proper-noun" && !isDependent)
-      .map(({ surface, reading }) => `${surface} ${reading}`)
-  )
+  const isKnownWord = (surface: string, reading: string): boolean =>
+    (model.rowsBySurface.get(surface) ?? []).some(
+      (row) =>
+        row.reading === reading &&
+        row.lemma === surface &&
+        row.partOfSpeech !== "proper-noun" &&
+        isFreeWord(row)
+    )
   return edictRows
     .filter(({ senses }) => !senses[0]!.posTags.includes("exp"))
     .flatMap((row) =>
       getSurfaces(row)
-        .filter((surface) => !ipadicWords.has(`${surface} ${convertToHiragana(row.reading)}`))
+        .filter((surface) => !isKnownWord(surface, convertToHiragana(row.reading)))
         .flatMap((surface) => createRows(row, surface, conjugateWord))
     )
 }

@@ -1,6 +1,6 @@
-import { CONTEXT_IDS, createLexiconEntry } from "../../src/assets/lexicon-format"
-import type { LexiconRow } from "../sources/ipadic"
+import { CONTEXT_IDS } from "../../src/assets/lexicon-format"
 import type { KanjidicRow } from "../sources/kanjidic"
+import { createRow, type LexiconRow } from "./row"
 
 const FALLBACK_COST = 15000
 // A kanji beside another kanji usually has its on reading, and a lone kanji its kun reading.
@@ -12,20 +12,11 @@ export function createKanjiFallbackRows({
   onReadings,
   kunReadings,
 }: KanjidicRow): LexiconRow[] {
-  function createRow(reading: string, neighborCosts?: Record<string, number>): LexiconRow {
-    const fields = {
-      reading,
-      lemma: kanji,
-      contextId: CONTEXT_IDS.noun,
-      cost: FALLBACK_COST,
-      neighborCosts,
-    }
-    return { surface: kanji, ...createLexiconEntry({ ...fields, partOfSpeech: "noun" }) }
-  }
-
+  const createFallbackRow = (reading: string): LexiconRow =>
+    createRow(kanji, reading, "noun", CONTEXT_IDS.noun, FALLBACK_COST)
   const kunReading = kunReadings.find(({ okurigana }) => okurigana === "") ?? kunReadings[0]
-  return [
-    ...(kunReading ? [createRow(kunReading.stem)] : []),
-    ...(onReadings[0] ? [createRow(onReadings[0], { ...ON_READING_NEIGHBOR_COSTS })] : []),
-  ]
+  const rows = kunReading ? [createFallbackRow(kunReading.stem)] : []
+  if (onReadings[0])
+    rows.push({ ...createFallbackRow(onReadings[0]), neighborCosts: ON_READING_NEIGHBOR_COSTS })
+  return rows
 }

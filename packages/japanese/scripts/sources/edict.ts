@@ -16,6 +16,8 @@ export interface EdictRow {
   isUsuallyKana: boolean
   isIrregularSpelling: boolean
   isRare: boolean
+  /** True when usual-senses.tsv names this row as what its reading usually means. */
+  isUsualForReading: boolean
 }
 
 interface TaggedGlosses {
@@ -77,6 +79,7 @@ export function parseEdictRow(line: string): EdictRow {
     reading,
     senses: senses.map(formatSense),
     isCommon: body.endsWith("/(P)/"),
+    isUsualForReading: false,
     isUsuallyKana: firstTags.includes("uk"),
     isIrregularSpelling: firstTags.some((tag) => IRREGULAR_SPELLING_TAGS.has(tag)),
     isRare: senses.every(({ tags }) => tags.some((tag) => RARE_SENSE_TAGS.has(tag))),

@@ -3,6 +3,8 @@ import { readEdrdgLines } from "./edrdg-file"
 
 export interface KanjidicRow {
   kanji: string
+  /** The school year that teaches the kanji, 9 or 10 for name kanji, and otherwise Infinity. */
+  grade: number
   /** Hiragana. */
   onReadings: string[]
   /** 継 has the stem つ with the okurigana ぐ. */
@@ -17,6 +19,7 @@ function parseKanjidicRow(line: string): KanjidicRow {
     .split(" ")
   return {
     kanji,
+    grade: Number(/ G(\d+) /.exec(line)?.[1] ?? Infinity),
     onReadings: fields.filter((field) => /^[ァ-ヶ]/.test(field)).map(convertToHiragana),
     kunReadings: fields
       .filter((field) => /^[ぁ-ゖ]/.test(field))

@@ -1,4 +1,7 @@
-/** Random access to one bundled asset. `readBytes` may return fewer bytes at the end of the file. */
+/**
+ * Random access to one bundled asset. `readBytes` may return fewer bytes at the end of the file, and
+ * must not overwrite bytes that it has returned.
+ */
 export interface ByteSource {
   sizeBytes: number
   readBytes(offset: number, length: number): Uint8Array
@@ -24,12 +27,11 @@ export interface Asset {
   source: ByteSource
 }
 
-/** Returns a copy that starts at byte 0 of its buffer, so that wider typed arrays can view it. */
 export function readByteRange(
   { fileName, source }: Asset,
   offset: number,
   length: number
-): Uint8Array<ArrayBuffer> {
+): Uint8Array {
   if (length < 0 || offset + length > source.sizeBytes) {
     const reason = `${length} bytes at offset ${offset} exceed its size of ${source.sizeBytes} bytes`
     throw new JapaneseAssetError(fileName, reason)
@@ -44,7 +46,7 @@ export function readByteRange(
     const reason = `expected ${length} bytes at offset ${offset}, received ${bytes.length}`
     throw new JapaneseAssetError(fileName, reason)
   }
-  return new Uint8Array(bytes)
+  return bytes
 }
 
 export function assertAssetSize({ fileName, source }: Asset, expectedSizeBytes: number): void {

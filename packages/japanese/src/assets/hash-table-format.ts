@@ -3,14 +3,14 @@
  *
  *   header     uint32 magic number, format version, file size in bytes, bucket count
  *   directory  uint32 byte offset of each bucket, then the file size
- *   bucket     uint32 checksum, records, padding to a multiple of 4 bytes
+ *   bucket     int32 checksum, then records padded with zeros to a multiple of 4 bytes
  *   record     uint32 key fingerprint, uint16 unit count, units
  *
  * Keys are not stored. The fingerprint is independent of the bucket index, so about one lookup of
- * an absent key in 500 million finds a record.
+ * an absent key in 700 million finds a record.
  */
 export const MAGIC_NUMBER = 0x4f415455
-export const FORMAT_VERSION = 1
+export const FORMAT_VERSION = 2
 export const HEADER_SIZE_BYTES = 16
 export const CHECKSUM_UNIT_COUNT = 2
 export const RECORD_HEADER_UNIT_COUNT = 3
@@ -37,12 +37,11 @@ export function getFingerprint(text: string): number {
 }
 
 /** Covers every word after the stored checksum. `bucketIndex` also exposes a damaged directory. */
-export function getBucketChecksum(bucketWords: Uint32Array, bucketIndex: number): number {
-  let checksum = FNV_OFFSET_BASIS ^ bucketIndex
-  for (let index = 1; index < bucketWords.length; index++) {
-    checksum = (checksum * 31 + bucketWords[index]!) | 0
-  }
-  return checksum >>> 0
+export function getBucketChecksum(bucketWords: Int32Array, bucketIndex: number): number {
+  // Without a JIT, `reduce` and 32-bit operations are faster than an index and a multiplication.
+  return bucketWords
+    .subarray(1)
+    .reduce((checksum, word) => ((checksum << 5) | (checksum >>> 27)) ^ word, ~bucketIndex)
 }
 
 export function encodeUint32(value: number): [number, number] {
@@ -54,7 +53,9 @@ export function decodeUint32(units: Uint16Array, index: number): number {
 }
 
 export function encodeText(text: string): number[] {
-  return text.split("").map((character) => character.charCodeAt(0))
+  const units: number[] = []
+  for (let index = 0; index < text.length; index++) units.push(text.charCodeAt(index))
+  return units
 }
 
 export function decodeText(units: Uint16Array): string {

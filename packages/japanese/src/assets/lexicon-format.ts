@@ -58,9 +58,22 @@ const HAS_PARTICLE_KANA_FLAG = 0x200
 const COST_BIAS = 0x8000
 const ENTRY_HEADER_UNIT_COUNT = 4
 
-/** An entry is its context id, cost, flags and text length, then three tab-separated texts. */
-export function encodeLexiconEntries(surface: string, entries: readonly LexiconEntry[]): number[] {
-  const units: number[] = []
+export interface LexiconRecord {
+  /** The code of each character that continues the surface in some word. Others need no read. */
+  nextCharacterCodes: Uint16Array
+  entries: LexiconEntry[]
+}
+
+/**
+ * A record is the count of `nextCharacters`, those characters, and the entries. An entry is its
+ * context id, cost, flags and text length, then three tab-separated texts.
+ */
+export function encodeLexiconRecord(
+  surface: string,
+  nextCharacters: string,
+  entries: readonly LexiconEntry[]
+): number[] {
+  const units = [nextCharacters.length, ...encodeText(nextCharacters)]
   for (const entry of entries) {
     const flags =
       TOKEN_PARTS_OF_SPEECH.indexOf(entry.partOfSpeech) |
@@ -78,14 +91,16 @@ export function encodeLexiconEntries(surface: string, entries: readonly LexiconE
   return units
 }
 
-export function decodeLexiconEntries(surface: string, units: Uint16Array): LexiconEntry[] {
+export function decodeLexiconRecord(surface: string, units: Uint16Array): LexiconRecord {
   const entries: LexiconEntry[] = []
-  let index = 0
+  let index = 1 + units[0]!
+  const nextCharacterCodes = units.subarray(1, index)
   while (index < units.length) {
     const flags = units[index + 2]!
     const textIndex = index + ENTRY_HEADER_UNIT_COUNT
     const endIndex = textIndex + units[index + 3]!
-    const fields = decodeText(units.subarray(textIndex, endIndex)).split("\t")
+    const fields =
+      endIndex === textIndex ? [] : decodeText(units.subarray(textIndex, endIndex)).split("\t")
     entries.push({
       reading: fields[0] || surface,
       lemma: fields[1] || surface,
@@ -98,7 +113,7 @@ export function decodeLexiconEntries(surface: string, units: Uint16Array): Lexic
     })
     index = endIndex
   }
-  return entries
+  return { nextCharacterCodes, entries }
 }
 
 export function createLexiconEntry(
@@ -122,15 +137,16 @@ export const CONTEXT_IDS = {
   interjection: 3,
   period: 8,
   comma: 10,
-  conjunction: 555,
-  prefix: 560,
   adverb: 1281,
   suruNoun: 1283,
   noun: 1285,
   naAdjective: 1287,
+  familyName: 1290,
+  givenName: 1291,
   numeral: 1295,
   suffix: 1298,
   counter: 1300,
+  honorific: 1302,
   pronoun: 1306,
   adverbialNoun: 1314,
   adnominal: 1315,

@@ -14,7 +14,7 @@ export const VERB_FORMS: Record<keyof VerbStems, Form[]> = {
     ["negative", ["ない"], "adj-i"],
     ["naide", ["ないで"]],
     ["obligation", ["なきゃ", "なくちゃ"]],
-    ["casual-negative", ["ねえ", "ねぇ", "ねー"]],
+    ["casual-negative", ["ねえ", "ねぇ", "ねー", "へん"]],
   ],
   literaryNegative: [
     ["zu", ["ず", "ずに"]],

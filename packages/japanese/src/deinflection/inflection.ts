@@ -19,7 +19,7 @@ export const INFLECTION_LABELS = {
   stem: { en: "stem", ja: "連用形" },
   adverbial: { en: "adverbial", ja: "連用形（副詞的）" },
   attributive: { en: "attributive", ja: "連体形" },
-  "literary-attributive": { en: "literary attributive (-ki)", ja: "文語の連体形（〜き）" },
+  "literary-attributive": { en: "literary attributive", ja: "文語の連体形" },
   "literary-past": { en: "literary past (-shi)", ja: "文語の過去（〜し）" },
   progressive: { en: "progressive (-te iru)", ja: "進行・状態（〜ている）" },
   "te-iku": { en: "-te iku (go on)", ja: "継続（〜ていく）" },

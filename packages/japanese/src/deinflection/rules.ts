@@ -76,6 +76,14 @@ const IRREGULAR_RULES = [
   createRule("adj-i", "い", "くありません", ["polite", "negative"]),
   createRule("adj-i", "い", "かったです", ["polite", "past"]),
   createRule("adj-i", "ない", "なきゃ", ["ba-conditional"]),
+  createRule("adj-i", "ない", "ないでいる", ["progressive"], "v1"),
+  // Speech turns いられない into いらんない.
+  createRule("v1", "れる", "んない", ["negative"], "adj-i"),
+  // 流るる and 燃ゆる are the classical forms of 流れる and 燃える.
+  createRule("v1", "れる", "るる", ["literary-attributive"]),
+  createRule("v1", "える", "ゆる", ["literary-attributive"]),
+  createRule("vs-i", "する", "せし", ["literary-past"]),
+  createRule("vs-s", "する", "せし", ["literary-past"]),
   // ない and よい insert さ before そう.
   createRule("adj-i", "ない", "なさそう", ["sou"], "adj-na"),
   createRule("adj-i", "無い", "無さそう", ["sou"], "adj-na"),
@@ -84,6 +92,7 @@ const IRREGULAR_RULES = [
   // いい conjugates as よい: かっこよかった.
   createRule("adj-ix", "いい", "よい", [], "adj-i"),
   createRule("adj-ix", "良い", "良い", [], "adj-i"),
+  createRule("adj-ix", "いい", "いいです", ["polite"]),
   createRule("adj-na", "", "だ", []),
   // EDICT lists 勉強する under the noun 勉強.
   createRule("vs", "", "する", [], "vs-i"),

@@ -1,16 +1,26 @@
 import { convertToKanjiNumeral } from "../readings/numeral-reading"
-import { matchNumeral } from "../readings/numerals"
 import type { Token } from "../readings/token"
-import { normalizeLine } from "../text/normalize-line"
-import { containsKanji } from "../text/script"
+import { normalizeText } from "../text/normalize-line"
 import { findCandidates, inflectReading } from "./candidates"
 import { type DictionarySources, type EntryStore, openEntryStore } from "./entry-store"
-import { createMatch, type DictionaryMatch } from "./match"
+import type { DictionaryMatch } from "./match"
 import { rankCandidates, type WordContext } from "./ranking"
+import {
+  findHonorificMatches,
+  findNumeralMatches,
+  findPartMatches,
+  findPhraseMatches,
+  findWholeMatches,
+} from "./searches"
+
+type LookupToken = Pick<Token, "surface" | "lineContext" | keyof WordContext>
 
 export interface Dictionary {
-  /** Returns matches best first, ranked by the token's reading and role in its line. */
-  lookUpToken(token: Pick<Token, "surface" | keyof WordContext>): DictionaryMatch[]
+  /**
+   * Returns matches best first, ranked by the token's reading and role in its line. Phrases that
+   * contain the token follow the best match.
+   */
+  lookUpToken(token: LookupToken): DictionaryMatch[]
   /** Returns matches best first for a word without a line, which may be inflected. */
   lookUpWord(word: string): DictionaryMatch[]
   /** Returns every hiragana reading of `surface`, usual first: 抱いて gives だいて and いだいて. */
@@ -22,81 +32,75 @@ const MAX_MATCH_COUNT = 8
 const MAX_WORD_LENGTH = 60
 const LENGTHENING_PATTERN = /[ーっッぁぃぅぇぉァィゥェォ]+$/
 
-function findWholeMatches(
-  store: EntryStore,
-  word: string,
-  context: WordContext
-): DictionaryMatch[] {
-  return rankCandidates(findCandidates(store, word), context)
-    .slice(0, MAX_MATCH_COUNT)
-    .map((candidate) => createMatch(candidate, context))
-}
-
-/** 2人 gives the entry 二人, then the counter 人. 三匹 has no entry, and gives only 匹. */
-function findNumeralMatches(
-  store: EntryStore,
-  word: string,
-  context: WordContext
-): DictionaryMatch[] {
-  const numeral = matchNumeral(word, 0)
-  if (numeral === "") return []
-  const counter = word.slice(numeral.length)
-  const wholeMatches = findWholeMatches(store, convertToKanjiNumeral(numeral) + counter, context)
-  const canBeCounter = (context.partOfSpeech ?? "counter") === "counter"
-  const counterMatches = canBeCounter
-    ? findWholeMatches(store, counter, { partOfSpeech: "counter" })
-    : []
+/** The spellings to try, in order, for a word that has no entry as it is written. */
+function getRespellings(word: string, { lemma }: WordContext): string[] {
   return [
-    ...wholeMatches.map((match) => ({ ...match, surface: word })),
-    ...counterMatches.filter(
-      (match) => wholeMatches.length === 0 || match.partsOfSpeech.includes("counter")
-    ),
-  ].slice(0, MAX_MATCH_COUNT)
-}
-
-/** Explains a compound that has no entry by its longest parts: 泣き疲れた by 泣き and 疲れた. */
-function findPartMatches(store: EntryStore, word: string): DictionaryMatch[] {
-  for (let length = word.length; containsKanji(word.slice(0, length)); length--) {
-    const [bestMatch] = findWholeMatches(store, word.slice(0, length), {})
-    if (bestMatch) return [bestMatch, ...findPartMatches(store, word.slice(length))]
-  }
-  return []
+    // Sung spellings: だよー, 好きっ, ずーっと.
+    word.replace(LENGTHENING_PATTERN, ""),
+    word.replace(/([ぁ-ゖ])ー+/g, "$1"),
+    // An inflection without a rule, such as the dialect form 言うて.
+    normalizeText(lemma ?? ""),
+    // IPADIC joins some words with a polite prefix or a particle: お花, 本当は, はらりと.
+    word.replace(/^[おご](?=[一-鿿])/, ""),
+    word.replace(/(..)[とにのはも]$/, "$1"),
+  ].filter((respelling) => respelling !== word)
 }
 
 function findMatches(store: EntryStore, surface: string, context: WordContext): DictionaryMatch[] {
-  const word = normalizeLine(surface).text
+  const word = normalizeText(surface)
   if (word.length > MAX_WORD_LENGTH) return []
+  // The ん of 行くんだ is a contraction of の, which EDICT does not list.
+  const spelling = context.partOfSpeech === "particle" && word === "ん" ? "の" : word
   const searches = [
     () => findNumeralMatches(store, word, context),
-    () => findWholeMatches(store, word, context),
-    // Sung spellings: だよー, 好きっ, ずーっと.
-    () => findWholeMatches(store, word.replace(LENGTHENING_PATTERN, ""), context),
-    () => findWholeMatches(store, word.replace(/([ぁ-ゖ])ー+/g, "$1"), context),
-    () => findPartMatches(store, word).slice(0, MAX_MATCH_COUNT),
+    ...[spelling, ...getRespellings(word, context)].map(
+      (text) => () => findWholeMatches(store, text, context).map((match) => ({ ...match, surface }))
+    ),
+    () => findHonorificMatches(store, word),
+    () => findPartMatches(store, word),
   ]
   for (const search of searches) {
     const matches = search()
-    if (matches.length === 0) continue
-    return matches.map((match) => (match.surface === word ? { ...match, surface } : match))
+    if (matches.length > 0) return matches.slice(0, MAX_MATCH_COUNT)
   }
   return []
 }
 
+function lookUpToken(store: EntryStore, token: LookupToken): DictionaryMatch[] {
+  const wordMatches = findMatches(store, token.surface, token)
+  const phraseMatches = token.lineContext ? findPhraseMatches(store, token.lineContext) : []
+  const matches = [...wordMatches.slice(0, 1), ...phraseMatches, ...wordMatches.slice(1)]
+  return matches
+    .filter(
+      (match, index) => matches.findIndex(({ entryId }) => entryId === match.entryId) === index
+    )
+    .slice(0, MAX_MATCH_COUNT)
+}
+
 function getAlternativeReadings(store: EntryStore, surface: string): string[] {
-  const word = normalizeLine(surface).text
+  const word = normalizeText(surface)
   if (word.length > MAX_WORD_LENGTH) return []
   const candidates = rankCandidates(findCandidates(store, convertToKanjiNumeral(word)), {})
-  const readings = candidates.flatMap((candidate) =>
+  const readingsByCandidate = candidates.map((candidate) =>
     candidate.entry.readings.flatMap((baseReading) => inflectReading(candidate, baseReading) ?? [])
   )
-  return [...new Set(readings)]
+  // The usual reading of every entry comes before the rarer readings of any.
+  const readings = [
+    ...readingsByCandidate.flatMap((group) => group.slice(0, 1)),
+    ...readingsByCandidate.flat(),
+  ]
+  // The 行く of 消えて行く is part of an ending, so no entry offers its other reading.
+  const literaryReadings = /[てで]行[かきくけこ]/.test(word)
+    ? readings.map((reading) => reading.replace(/([てで])い(?=[かきくけこ])/, "$1ゆ"))
+    : []
+  return [...new Set([...readings, ...literaryReadings])]
 }
 
 /** Throws `JapaneseAssetError` when either asset is missing, truncated or damaged. */
 export function openDictionary(sources: DictionarySources): Dictionary {
   const store = openEntryStore(sources)
   return {
-    lookUpToken: (token) => findMatches(store, token.surface, token),
+    lookUpToken: (token) => lookUpToken(store, token),
     lookUpWord: (word) => findMatches(store, word.trim(), {}),
     getAlternativeReadings: (surface) => getAlternativeReadings(store, surface.trim()),
   }

@@ -78,7 +78,7 @@ export function findPartOfSpeech(edictTag: string): PartOfSpeech | undefined {
 }
 
 // IPADIC and EDICT draw the lines between nouns, adverbs and na-adjectives differently.
-const NOMINAL_TAG_PATTERN = /^(n|n-adv|n-t|n-suf|pn|num|adv|adv-to|adj-(na|no|t|f))$/
+const NOMINAL_TAG_PATTERN = /^(n|n-adv|n-t|n-suf|pn|num|adv|adv-to|adj-(na|no|t|f)|aux)$/
 
 const AGREEING_TAG_PATTERNS: Partial<Record<TokenPartOfSpeech, RegExp>> = {
   noun: NOMINAL_TAG_PATTERN,

@@ -12,7 +12,7 @@ const PENALTIES = {
   perInflection: 12,
   otherReading: 100,
   otherPartOfSpeech: 70,
-  otherLemma: 15,
+  otherLemma: 25,
   otherKanaScript: 60,
 }
 
@@ -24,15 +24,24 @@ export function findReading(candidate: Candidate, context: WordContext): string 
   })
 }
 
+function getContextPenalty(
+  { entry, baseForm }: Candidate,
+  { partOfSpeech, lemma }: WordContext
+): number {
+  const isOtherPartOfSpeech = partOfSpeech && !agreesWithToken(entry.pos, partOfSpeech)
+  const isOtherLemma = lemma && convertToHiragana(lemma) !== baseForm
+  return (
+    (isOtherPartOfSpeech ? PENALTIES.otherPartOfSpeech : 0) +
+    (isOtherLemma ? PENALTIES.otherLemma : 0)
+  )
+}
+
 function getPenalty(candidate: Candidate, context: WordContext): number {
-  const { entry, surface, baseForm, inflections, rarity } = candidate
+  const { entry, surface, inflections, rarity } = candidate
   let penalty = rarity + inflections.length * PENALTIES.perInflection
   if (!findReading(candidate, context)) penalty += PENALTIES.otherReading
-  if (context.partOfSpeech && !agreesWithToken(entry.pos, context.partOfSpeech)) {
-    penalty += PENALTIES.otherPartOfSpeech
-  }
-  if (context.lemma && convertToHiragana(context.lemma) !== baseForm)
-    penalty += PENALTIES.otherLemma
+  // An expression can play any role, and the analyzer sees only its first word: いけない, でしょう.
+  if (!entry.pos.includes("exp")) penalty += getContextPenalty(candidate, context)
   // The index folds kana, but ハート is a heart before it is any word spelled はーと.
   if ((getScript(surface, 0) === "katakana") !== (getScript(entry.headword, 0) === "katakana")) {
     penalty += PENALTIES.otherKanaScript

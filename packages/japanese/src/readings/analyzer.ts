@@ -19,7 +19,7 @@ export interface Analyzer {
 
 const NON_JAPANESE_PARTS_OF_SPEECH: TokenPartOfSpeech[] = ["foreign", "punctuation", "whitespace"]
 
-/** Returns `text` with the particles は and へ spelled as they sound, わ and え. */
+/** Returns `text` with the particles は and へ spelled as they sound. */
 function respellParticles(text: string, morphemes: readonly Morpheme[]): string {
   return morphemes
     .map(({ startOffset, endOffset, entry }) => {
@@ -46,6 +46,7 @@ function analyzeLine(
     createWord(lexicon, text, group)
   )
   const words = overlayAuthoredFurigana(lexicon, text, generatedWords, authoredFurigana)
+  const wordTexts = words.map(({ startOffset, endOffset }) => text.slice(startOffset, endOffset))
   const respelledText = respellParticles(text, morphemes)
   const pronunciations = words.map((word) =>
     word.furigana.length === 0 && NON_JAPANESE_PARTS_OF_SPEECH.includes(word.entry.partOfSpeech)
@@ -73,6 +74,7 @@ function analyzeLine(
         startOffset: offsets[furigana.startOffset]!,
         endOffset: offsets[furigana.endOffset]!,
       })),
+      lineContext: { words: wordTexts, wordIndex: index },
     }
   })
 }

@@ -1,3 +1,6 @@
+import { convertToHiragana } from "../text/kana"
+import { findKanjiPairs } from "./kanji-pairs"
+import { findKatakanaSpellings } from "./katakana-spellings"
 import { findKnownWords } from "./known-words"
 import type { Lexicon } from "./lexicon"
 import type { Morpheme } from "./morpheme"
@@ -6,6 +9,7 @@ import { findUnknownWords } from "./unknown-words"
 
 /** Returns every morpheme that a path from the start of `text` can reach, ordered by start. */
 export function buildLattice(lexicon: Lexicon, text: string): Morpheme[] {
+  const hiraganaText = convertToHiragana(text)
   const lattice: Morpheme[] = []
   const isReachable = new Uint8Array(text.length + 1)
   isReachable[0] = 1
@@ -18,7 +22,9 @@ export function buildLattice(lexicon: Lexicon, text: string): Morpheme[] {
   for (let offset = 0; offset < text.length; offset++) {
     if (!isReachable[offset]) continue
     findKnownWords(lexicon, text, offset).forEach(addMorpheme)
+    findKatakanaSpellings(lexicon, text, hiraganaText, offset).forEach(addMorpheme)
     findNumerals(lexicon, text, offset).forEach(addMorpheme)
+    findKanjiPairs(lexicon, text, offset).forEach(addMorpheme)
     findUnknownWords(text, offset).forEach(addMorpheme)
   }
   return lattice

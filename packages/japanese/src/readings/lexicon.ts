@@ -3,10 +3,11 @@ import { openHashTable } from "../assets/hash-table"
 import { decodeText } from "../assets/hash-table-format"
 import {
   CONTEXT_IDS,
-  decodeLexiconEntries,
+  decodeLexiconRecord,
   getConnectionCostsKey,
   getKanjiReadingsKey,
   type LexiconEntry,
+  type LexiconRecord,
 } from "../assets/lexicon-format"
 
 export interface Lexicon {
@@ -20,6 +21,8 @@ export interface Lexicon {
 
 // About five songs' worth of lookups.
 const MAX_CACHE_SIZE = 8000
+// Longer than any surface. It bounds the recursion over prefixes.
+const MAX_SURFACE_LENGTH = 60
 
 function memoize<Key, Value>(loadValue: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>()
@@ -36,14 +39,23 @@ function memoize<Key, Value>(loadValue: (key: Key) => Value): (key: Key) => Valu
 
 export function openLexicon(source: ByteSource): Lexicon {
   const table = openHashTable({ fileName: ASSET_FILE_NAMES.lexicon, source })
+  const findRecord = memoize((surface: string): LexiconRecord | null => {
+    const lastIndex = surface.length - 1
+    const hasRecord =
+      lastIndex <= 0 ||
+      findRecord(surface.slice(0, lastIndex))?.nextCharacterCodes.includes(
+        surface.charCodeAt(lastIndex)
+      )
+    const units = hasRecord ? table.findValue(surface) : undefined
+    return units ? decodeLexiconRecord(surface, units) : null
+  })
   const lexicon: Lexicon = {
-    findEntries: memoize((surface) => {
-      const units = table.findValue(surface)
-      return units ? decodeLexiconEntries(surface, units) : null
+    findEntries: (surface) =>
+      surface.length > MAX_SURFACE_LENGTH ? null : (findRecord(surface)?.entries ?? null),
+    getConnectionCosts: memoize((contextId) => {
+      const { buffer, byteOffset, length } = table.getValue(getConnectionCostsKey(contextId))
+      return new Int16Array(buffer, byteOffset, length)
     }),
-    getConnectionCosts: memoize(
-      (contextId) => new Int16Array(table.getValue(getConnectionCostsKey(contextId)))
-    ),
     getKanjiReadings: memoize((kanji) => {
       const units = table.findValue(getKanjiReadingsKey(kanji))
       return units ? decodeText(units).split(" ") : []

@@ -56,10 +56,13 @@ function spellInteger(digits: string): string {
   return numeral
 }
 
-/** 1,200 becomes 千二百, 3万 becomes 三万 and 0.5 becomes 〇点五. */
+/** 1,200 becomes 千二百, 3万 becomes 三万, 0.5 becomes 〇点五 and 二〇〇一 becomes 二千一. */
 export function convertToKanjiNumeral(numeral: string): string {
   return numeral
     .replace(/,/g, "")
+    .replace(/[〇一二三四五六七八九]{4}/, (year) =>
+      Array.from(year, (digit) => KANJI_DIGITS.indexOf(digit)).join("")
+    )
     .replace(/\.(\d+)/, (_, fraction: string) => `点${spellDigits(fraction)}`)
     .replace(/\d+/g, spellInteger)
 }

@@ -8,7 +8,7 @@ import { getNumeralReading } from "./numeral-reading"
 
 const DIGITS = String.raw`(?:\d{1,3}(?:,\d{3}){1,5}|\d{1,30}|[一二三四五六七八九])`
 const NUMERAL_PATTERN = new RegExp(
-  String.raw`\d{1,16}\.\d{1,16}|(?:(?:${DIGITS}|[何数幾])?[十百千万億兆]){1,16}${DIGITS}?|${DIGITS}|[〇零何数幾]`,
+  String.raw`\d{1,16}\.\d{1,16}|[何数幾]10{1,3}[万億]?|[一二][〇一二三四五六七八九]{3}|(?:(?:${DIGITS}|[何数幾])?[十百千万億兆]){1,16}${DIGITS}?|${DIGITS}|[〇零何数幾]`,
   "y"
 )
 
@@ -16,6 +16,13 @@ const NUMERAL_ENTRY = createLexiconEntry({
   partOfSpeech: "numeral",
   contextId: CONTEXT_IDS.numeral,
   cost: 3500,
+})
+
+const PERCENT_ENTRY = createLexiconEntry({
+  reading: "ぱーせんと",
+  partOfSpeech: "counter",
+  contextId: CONTEXT_IDS.counter,
+  cost: 9000,
 })
 
 // Keeps 三匹 ahead of the path 三 + 匹, which has the same parts without the sound change.
@@ -28,10 +35,12 @@ export function matchNumeral(text: string, startOffset: number): string {
 
 function getCounter(text: string, { startOffset, entry }: Morpheme): Counter {
   const { lemma, reading } = entry
-  if (getScript(text, startOffset) !== "katakana") return COUNTERS[lemma] ?? { reading }
-  // 一 and 八 keep their form before a loanword: 1キロ is いちきろ.
-  const irregularEndings = { 一: `いち${reading}`, 八: `はち${reading}` }
-  return COUNTERS[lemma] ?? (/^[せぱ]/.test(reading) ? { reading } : { reading, irregularEndings })
+  // 一, 八 and 百 keep their form before a loanword: 1キロ is いちきろ.
+  const isLoanword = entry === PERCENT_ENTRY || getScript(text, startOffset) === "katakana"
+  const irregularEndings = isLoanword
+    ? { 一: `いち${reading}`, 八: `はち${reading}`, 百: `ひゃく${reading}` }
+    : undefined
+  return COUNTERS[lemma] ?? { reading, irregularEndings }
 }
 
 /** Returns the numeral at `startOffset`, alone and joined with each counter that follows it. */
@@ -41,7 +50,11 @@ export function findNumerals(lexicon: Lexicon, text: string, startOffset: number
   const endOffset = startOffset + numeral.length
   const connectionCost = lexicon.getConnectionCosts(CONTEXT_IDS.counter)[CONTEXT_IDS.numeral]!
 
-  const morphemes = findKnownWords(lexicon, text, endOffset)
+  const words =
+    text[endOffset] === "%"
+      ? [createMorpheme(PERCENT_ENTRY, endOffset, endOffset + 1)]
+      : findKnownWords(lexicon, text, endOffset)
+  const morphemes = words
     .filter(({ entry }) => entry.partOfSpeech === "counter")
     .map((counter) => ({
       ...counter,

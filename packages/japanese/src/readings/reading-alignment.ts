@@ -1,10 +1,11 @@
-import { convertToHiragana } from "../text/kana"
+import { convertToHiragana, foldKanaBySound } from "../text/kana"
+import { containsKanji } from "../text/script"
 import { splitReadingByKanji } from "./kanji-readings"
 import type { Lexicon } from "./lexicon"
-import type { ReadingRange } from "./token"
+import type { ReadingRange, TextRange } from "./token"
 
-// Whitespace and punctuation, which a reading may keep or omit.
-const SILENT_CHARACTERS = String.raw`\s!-/:-@\[-\`{-~\u2000-\u2bff、。〈-〟・！-／：-＠～`
+// Whitespace and punctuation, which a reading may keep or omit. % is read aloud.
+const SILENT_CHARACTERS = String.raw`\s!-$&-/:-@\[-\`{-~\u2000-\u2bff、。〈-〟・！-／：-＠～`
 const KANA_CHARACTERS = "ぁ-ゔァ-ヴー"
 const SILENT_PATTERN = new RegExp(`[${SILENT_CHARACTERS}]`, "g")
 // A run of kana (group 1), or a run that needs furigana. 1,000人 and "I love you" are one run each.
@@ -12,21 +13,106 @@ const RUN_PATTERN = new RegExp(
   `([${KANA_CHARACTERS}]+)|(?:\\w[ ,.'’-](?=\\w)|[^${KANA_CHARACTERS}${SILENT_CHARACTERS}])+`,
   "g"
 )
-// An author may spell kana by sound: 君は as きみわ.
-const KANA_BY_SOUND: Record<string, string> = { は: "わ", へ: "え", を: "お", ぢ: "じ", づ: "ず" }
-const MAX_KANA_PER_CHARACTER = 12
-const BEAM_WIDTH = 24
+const USUAL_KANA_PER_CHARACTER = 2
+const MAX_KANA_PER_CHARACTER = 8
+const IRREGULAR_READING_COST = 3
+const BEAM_WIDTH = 8
 
-interface Alignment {
-  ranges: ReadingRange[]
-  /** The length of the reading that `ranges` and the kana between them account for. */
-  readingLength: number
-  /** The number of `ranges` whose reading consists of readings of their kanji. */
-  regularCount: number
+interface Run extends TextRange {
+  surface: string
+  isKana: boolean
 }
 
-function foldKana(kana: string): string {
-  return convertToHiragana(kana).replace(/[はへをぢづ]/g, (character) => KANA_BY_SOUND[character]!)
+/** The readings of the first runs, as a list from the last of them backwards. */
+interface Alignment {
+  previous: Alignment | null
+  /** The length of the reading that these runs account for. */
+  readingLength: number
+  cost: number
+}
+
+function removeSilentText(text: string): string {
+  return text.replace(SILENT_PATTERN, "")
+}
+
+/** Zero for a reading that the lexicon knows. Otherwise an unusual length costs more. */
+function getReadingCost(lexicon: Lexicon, surface: string, reading: string): number {
+  const kana = convertToHiragana(reading)
+  // A reading may omit or repeat the foreign words of its range.
+  if (!containsKanji(surface)) return kana === "" || kana === removeSilentText(surface) ? 0 : 1
+  const isKnown =
+    lexicon.findEntries(surface)?.some((entry) => entry.reading === kana) ||
+    splitReadingByKanji(lexicon, surface, kana)
+  return isKnown
+    ? 0
+    : IRREGULAR_READING_COST + Math.abs(kana.length - surface.length * USUAL_KANA_PER_CHARACTER)
+}
+
+/** Returns each index of `foldedReading` at which a run that starts at `startIndex` can end. */
+function getEndIndexes(
+  foldedReading: string,
+  startIndex: number,
+  run: Run,
+  nextRun?: Run
+): number[] {
+  if (run.isKana) {
+    return foldedReading.startsWith(foldKanaBySound(run.surface), startIndex)
+      ? [startIndex + run.surface.length]
+      : []
+  }
+  const minIndex = startIndex + (containsKanji(run.surface) ? 1 : 0)
+  if (!nextRun) return minIndex <= foldedReading.length ? [foldedReading.length] : []
+  const anchor = nextRun.isKana ? foldKanaBySound(nextRun.surface) : ""
+  const maxIndex = Math.min(
+    foldedReading.length,
+    startIndex + run.surface.length * MAX_KANA_PER_CHARACTER
+  )
+  const endIndexes: number[] = []
+  for (let index = minIndex; index <= maxIndex; index++) {
+    if (foldedReading.startsWith(anchor, index)) endIndexes.push(index)
+  }
+  return endIndexes
+}
+
+/** Returns the part of `reading` for each run, by a beam search. Null when the kana do not fit. */
+function splitReadingByRun(
+  lexicon: Lexicon,
+  runs: readonly Run[],
+  reading: string
+): string[] | null {
+  const foldedReading = foldKanaBySound(reading)
+  const isAmbiguous = runs.filter(({ isKana }) => !isKana).length > 1
+  let alignments: Alignment[] = [{ previous: null, readingLength: 0, cost: 0 }]
+  runs.forEach((run, runIndex) => {
+    const bestByLength = new Map<number, Alignment>()
+    for (const previous of alignments) {
+      for (const readingLength of getEndIndexes(
+        foldedReading,
+        previous.readingLength,
+        run,
+        runs[runIndex + 1]
+      )) {
+        const runReading = reading.slice(previous.readingLength, readingLength)
+        const cost =
+          previous.cost +
+          (isAmbiguous && !run.isKana ? getReadingCost(lexicon, run.surface, runReading) : 0)
+        if (cost < (bestByLength.get(readingLength)?.cost ?? Infinity)) {
+          bestByLength.set(readingLength, { previous, readingLength, cost })
+        }
+      }
+    }
+    alignments = [...bestByLength.values()]
+      .sort((first, second) => first.cost - second.cost)
+      .slice(0, BEAM_WIDTH)
+  })
+
+  const parts: string[] = []
+  let alignment = alignments.find(({ readingLength }) => readingLength === reading.length)
+  if (!alignment) return null
+  for (; alignment.previous; alignment = alignment.previous) {
+    parts.push(reading.slice(alignment.previous.readingLength, alignment.readingLength))
+  }
+  return parts.reverse()
 }
 
 /**
@@ -38,58 +124,26 @@ function foldKana(kana: string): string {
 export function alignReading(lexicon: Lexicon, text: string, range: ReadingRange): ReadingRange[] {
   const surface = text.slice(range.startOffset, range.endOffset)
   if (surface === range.reading) return []
-  const reading = range.reading.replace(SILENT_PATTERN, "")
+  const reading = removeSilentText(range.reading)
   if (reading === "") return []
-  const foldedReading = foldKana(reading)
-  const runs = [...surface.matchAll(RUN_PATTERN)]
-  const isAmbiguous = runs.filter((run) => !run[1]).length > 1
+  const runs = Array.from(surface.matchAll(RUN_PATTERN), (match) => ({
+    surface: match[0],
+    startOffset: range.startOffset + match.index,
+    endOffset: range.startOffset + match.index + match[0].length,
+    isKana: match[1] !== undefined,
+  }))
 
-  function extendAlignment(alignment: Alignment, runIndex: number): Alignment[] {
-    const run = runs[runIndex]!
-    const startIndex = alignment.readingLength
-    if (run[1]) {
-      const isMatch = foldedReading.startsWith(foldKana(run[1]), startIndex)
-      return isMatch ? [{ ...alignment, readingLength: startIndex + run[1].length }] : []
-    }
-    const startOffset = range.startOffset + run.index
-    const endOffset = startOffset + run[0].length
-    return getRunEndIndexes(startIndex, runIndex).map((endIndex) => {
-      const runReading = reading.slice(startIndex, endIndex)
-      const isRegular =
-        isAmbiguous && splitReadingByKanji(lexicon, run[0], convertToHiragana(runReading))
-      return {
-        ranges: [...alignment.ranges, { startOffset, endOffset, reading: runReading }],
-        readingLength: endIndex,
-        regularCount: alignment.regularCount + (isRegular ? 1 : 0),
-      }
+  const parts = splitReadingByRun(lexicon, runs, reading)
+  if (parts) {
+    return runs.flatMap((run, runIndex) => {
+      const part = parts[runIndex]!
+      const hasFurigana = !run.isKana && part !== "" && part !== removeSilentText(run.surface)
+      return hasFurigana
+        ? { startOffset: run.startOffset, endOffset: run.endOffset, reading: part }
+        : []
     })
   }
-
-  function getRunEndIndexes(startIndex: number, runIndex: number): number[] {
-    const nextRun = runs[runIndex + 1]
-    if (!nextRun) return startIndex < reading.length ? [reading.length] : []
-    const anchor = foldKana(nextRun[1] ?? "")
-    const maxLength = runs[runIndex]![0].length * MAX_KANA_PER_CHARACTER
-    const maxIndex = Math.min(reading.length - 1, startIndex + maxLength)
-    const endIndexes: number[] = []
-    for (let index = startIndex + 1; index <= maxIndex; index++) {
-      if (foldedReading.startsWith(anchor, index)) endIndexes.push(index)
-    }
-    return endIndexes
-  }
-
-  let alignments: Alignment[] = [{ ranges: [], readingLength: 0, regularCount: 0 }]
-  for (let runIndex = 0; runIndex < runs.length; runIndex++) {
-    alignments = alignments
-      .flatMap((alignment) => extendAlignment(alignment, runIndex))
-      .sort((first, second) => second.regularCount - first.regularCount)
-      .slice(0, BEAM_WIDTH)
-  }
-  const bestAlignment = alignments.find(({ readingLength }) => readingLength === reading.length)
-  if (bestAlignment) return bestAlignment.ranges
-
-  const lastRun = runs.at(-1)
-  const startOffset = range.startOffset + (runs[0]?.index ?? 0)
-  const length = lastRun ? lastRun.index + lastRun[0].length : surface.trimEnd().length
-  return length === 0 ? [] : [{ startOffset, endOffset: range.startOffset + length, reading }]
+  const startOffset = runs[0]?.startOffset ?? range.startOffset
+  const endOffset = runs.at(-1)?.endOffset ?? range.startOffset + surface.trimEnd().length
+  return startOffset < endOffset ? [{ startOffset, endOffset, reading }] : []
 }

@@ -1,6 +1,7 @@
 import { toRomaji } from "wanakana"
 
 import { convertToHiragana } from "../text/kana"
+import { containsKanji } from "../text/script"
 import type { Token } from "./token"
 
 // wanakana spells loanword syllables kana by kana (ふぁ as "fua") and を as "wo".
@@ -79,7 +80,9 @@ export function convertToRomaji(kana: string, followingKana: string = ""): strin
 export function formatLineRomaji(tokens: readonly Token[]): string {
   let line = ""
   let isAfterRomaji = false
-  for (const { surface, romaji, partOfSpeech } of tokens) {
+  for (const { surface, romaji, partOfSpeech, canLookUp } of tokens) {
+    // A lone っ has no letter.
+    if (canLookUp && romaji === "" && !containsKanji(surface)) continue
     const isPunctuation = romaji === "" && partOfSpeech === "punctuation"
     const part = romaji || (isPunctuation ? toRomaji(surface) : surface)
     const startsWord = !isPunctuation || OPENING_PUNCTUATION_PATTERN.test(part)

@@ -18,6 +18,12 @@ export interface Furigana extends ReadingRange {
   isGenerated: boolean
 }
 
+export interface LineContext {
+  /** The normalized surface of each token of the line. */
+  words: readonly string[]
+  wordIndex: number
+}
+
 export interface Token extends TextRange {
   surface: string
   /** Hiragana. Whitespace, punctuation and foreign text keep their surface. */
@@ -31,4 +37,6 @@ export interface Token extends TextRange {
   lemma: string
   /** In order and inside the token, with offsets into the line. */
   furigana: Furigana[]
+  /** Lets the dictionary find the phrases that contain the token. */
+  lineContext?: LineContext
 }

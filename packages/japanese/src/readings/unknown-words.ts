@@ -25,6 +25,8 @@ const JAPANESE_RULES: Record<Exclude<Script, "other">, UnknownWordRule[]> = {
     createRule(/[ぁ-ゖ]{2}ー?っと/y, "adverb", CONTEXT_IDS.adverb, 10000),
   ],
   katakana: [
+    // After a word this joins it as a long vowel. Elsewhere it is a dash.
+    createRule(/ー+/y, "punctuation", CONTEXT_IDS.boundary, 7000),
     createRule(/[ァ-ヺー]{1,30}/y, "noun", CONTEXT_IDS.noun, 9500),
     createRule(/[ァ-ヺー]{1,6}[ッっ]と/y, "adverb", CONTEXT_IDS.adverb, 4000),
   ],

@@ -3,22 +3,29 @@ import { getScript } from "../text/script"
 import type { Morpheme } from "./morpheme"
 
 // These sets mirror the deinflection rules, so that the dictionary can explain a whole word.
-const INFLECTING_AUXILIARIES = new Set("ない たい た ます う ぬ ん まい".split(" "))
+const INFLECTING_AUXILIARIES = new Set("ない たい た ます う ぬ ん まい へん ねえ ねぇ".split(" "))
 const INFLECTING_PARTICLES = new Set("て で ば たり だり ながら つつ ちゃ じゃ たって".split(" "))
 const VERBS_AFTER_STEM = new Set(
   "れる られる せる させる す さす がる すぎる 過ぎる なさる てる でる てく でく とく どく ちゃう じゃう ちまう じまう".split(
     " "
   )
 )
-const VERBS_AFTER_TE_FORM = new Set("いる る いく ゆく く 行く いける しまう おく".split(" "))
+const VERBS_AFTER_TE_FORM = new Set(
+  "いる る いく ゆく く 行く いける くる みる しまう おく".split(" ")
+)
 const NON_INITIAL_CHARACTERS = "ーぁぃぅぇぉゃゅょァィゥェォャュョ々"
 
 function isConjugating({ partOfSpeech }: LexiconEntry): boolean {
   return partOfSpeech === "verb" || partOfSpeech === "adjective" || partOfSpeech === "auxiliary"
 }
 
+function isAdjectiveStem({ entry, startOffset, endOffset }: Morpheme): boolean {
+  return entry.lemma.endsWith("い") && endOffset - startOffset === entry.lemma.length - 1
+}
+
 function continuesInflection(previous: Morpheme, { entry, reading }: Morpheme): boolean {
   if (previous.entry.partOfSpeech === "particle") {
+    if (previous.reading === "じゃ") return entry.lemma === "ない" && !previous.entry.isDependent
     const isTeForm = previous.entry.isDependent && /^[てで]$/.test(previous.reading)
     return isTeForm && entry.partOfSpeech === "verb" && VERBS_AFTER_TE_FORM.has(entry.lemma)
   }
@@ -28,7 +35,10 @@ function continuesInflection(previous: Morpheme, { entry, reading }: Morpheme): 
       // The lexicon gives the past だ of 読んだ the lemma た, so the copula だ stays a word.
       return INFLECTING_AUXILIARIES.has(entry.lemma)
     case "particle":
-      return entry.isDependent && INFLECTING_PARTICLES.has(reading)
+      // After a complete verb, で and じゃ are the copula: 愛してるじゃ足りない.
+      return (
+        entry.isDependent && INFLECTING_PARTICLES.has(reading) && !previous.reading.endsWith("る")
+      )
     case "verb":
       return entry.isDependent && VERBS_AFTER_STEM.has(entry.lemma)
     case "adjective":
@@ -39,8 +49,8 @@ function continuesInflection(previous: Morpheme, { entry, reading }: Morpheme): 
         previous.reading.endsWith("く")
       )
     case "suffix":
-      // 優しさ and 泣きそう.
-      return entry.lemma === "さ" || entry.lemma === "そう"
+      // 優しさ and 泣きそう, but not the final particle of 泣くさ or 強くさ.
+      return entry.lemma === "そう" || (entry.lemma === "さ" && isAdjectiveStem(previous))
     default:
       return false
   }

@@ -4,12 +4,20 @@ const UNVOICED_KANA = "かきくけこさしすせそたちつてとはひふへ
 const VOICED_KANA = "がぎぐげござじずぜぞだぢづでどばびぶべぼ"
 const H_ROW_KANA = "はひふへほ"
 const P_ROW_KANA = "ぱぴぷぺぽ"
+const KANA_BY_SOUND: Record<string, string> = { は: "わ", へ: "え", を: "お", ぢ: "じ", づ: "ず" }
 
 /** Unlike wanakana's `toHiragana`, keeps the length of `text`, its Latin letters and its ー. */
 export function convertToHiragana(text: string): string {
+  // A replacement with a callback is slow even when nothing matches.
+  if (text.search(KATAKANA_PATTERN) < 0) return text
   return text.replace(KATAKANA_PATTERN, (katakana) =>
     String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET)
   )
+}
+
+/** Returns hiragana in which きみは equals きみわ, since authors may spell a reading by sound. */
+export function foldKanaBySound(text: string): string {
+  return convertToHiragana(text).replace(/[はへをぢづ]/g, (kana) => KANA_BY_SOUND[kana]!)
 }
 
 function replaceInitialKana(reading: string, sourceKana: string, targetKana: string): string {
