@@ -47,3 +47,12 @@ input {
 [data-vaul-detached-wrapper] {
   overflow: clip !important;
 }
+
+/* On a phone, the toasts' full-screen container is layout-only and receives no touches. */
+.pointer-events-box-none:has(> .flex-1) {
+  pointer-events: none !important;
+}
+
+.pointer-events-box-none > .flex-1 > * {
+  pointer-events: auto;
+}
