@@ -9,7 +9,8 @@ import {
 
 import type { ParsedLyricFile } from "@/modules/lyrics/lyric-file"
 import type { Track } from "@/modules/tracks/schema"
-import { scanFrames } from "@/modules/tracks/seek-table/frame-scanner"
+import { createSeekTableTag } from "@/modules/tracks/seek-table"
+import { type FrameListener, scanFrames } from "@/modules/tracks/seek-table/frame-scanner"
 import type { FileReader } from "@/services/file-store"
 import type { Services } from "@/services/services"
 
@@ -24,25 +25,33 @@ const FILE_EXTENSION_PATTERN = /\.[a-z][a-z0-9]{1,3}$/i
 export interface AudioInfo {
   extension: string
   durationMs: number
+  /** To be written before the file's bytes. Null if the platform seeks precisely without it. */
+  seekTableTag: Uint8Array | null
   tags: Pick<Track, "title" | "artist" | "album" | "discNumber" | "trackNumber">
   cover: IPicture | undefined
   lyrics: ParsedLyricFile | undefined
 }
 
-interface AudioStream extends Pick<AudioInfo, "extension" | "durationMs"> {
+interface AudioStream extends Pick<AudioInfo, "extension" | "durationMs" | "seekTableTag"> {
   metadata: IAudioMetadata | undefined
 }
 
 /** Sums the frames, because a header's duration is absent or wrong in cut and joined files. */
-async function readMp3Stream(reader: FileReader): Promise<AudioStream | null> {
+async function readMp3Stream(
+  reader: FileReader,
+  platform: Services["platform"]
+): Promise<AudioStream | null> {
   let durationMs = 0
-  await scanFrames(reader, (_offset, header) => {
+  const addFrameDuration: FrameListener = (_offset, header) => {
     durationMs += header.durationMs
-  })
+  }
+  let seekTableTag: Uint8Array | null = null
+  if (platform === "android") seekTableTag = await createSeekTableTag(reader, addFrameDuration)
+  else await scanFrames(reader, addFrameDuration)
   if (durationMs === 0) return null
   // The audio plays even if its tag is damaged, or above the parser's memory limit.
   const metadata = await parseMetadata(reader, { mimeType: "audio/mpeg" }).catch(() => undefined)
-  return { extension: "mp3", durationMs, metadata }
+  return { extension: "mp3", durationMs, seekTableTag, metadata }
 }
 
 function throwParseFailure(error: unknown): never {
@@ -65,7 +74,7 @@ async function readContainerStream(
     const message = `platform ${platform} cannot play codec ${codec} in container ${container}`
     throw new AudioImportError("unsupported_format", message)
   }
-  return { extension, durationMs: duration * 1000, metadata }
+  return { extension, durationMs: duration * 1000, seekTableTag: null, metadata }
 }
 
 function getOrdinal(value: number = 0): number | undefined {
@@ -79,15 +88,15 @@ export async function readAudioInfo(
   platform: Services["platform"]
 ): Promise<AudioInfo> {
   if (reader.sizeBytes === 0) throw new AudioImportError("empty_file", "sizeBytes is 0")
-  const { extension, durationMs, metadata } =
-    (await readMp3Stream(reader)) ?? (await readContainerStream(reader, platform))
+  const { metadata, ...stream } =
+    (await readMp3Stream(reader, platform)) ?? (await readContainerStream(reader, platform))
   const common = metadata?.common
   const lyrics = metadata && findEmbeddedLyrics(metadata)
   const cover = metadata && getCover(metadata)
 
   return {
-    extension,
-    durationMs: Math.round(durationMs),
+    ...stream,
+    durationMs: Math.round(stream.durationMs),
     lyrics,
     // An ID3 picture can also be a link.
     cover: cover?.format.startsWith("image/") ? cover : undefined,

@@ -1,6 +1,5 @@
 import { AUDIO_DIRECTORY, COVER_DIRECTORY } from "@/modules/tracks/resources"
 import type { Track } from "@/modules/tracks/schema"
-import { createSeekTableTag } from "@/modules/tracks/seek-table"
 import type { PickedFile } from "@/services/file-picker"
 import type { FileReader, FileStore } from "@/services/file-store"
 import type { Services } from "@/services/services"
@@ -116,12 +115,10 @@ async function stageAudio(
     // A document provider can report a size of 0 for a file of any size.
     assertSizeLimit(reader.sizeBytes)
     const info = await readAudioInfo(reader, source.name, platform)
-    const canNeedSeekTable = platform === "android" && info.extension === "mp3"
-    const seekTableTag = canNeedSeekTable ? await createSeekTableTag(reader) : null
-    if (!seekTableTag) return { info, stagedPath: sourcePath }
+    if (!info.seekTableTag) return { info, stagedPath: sourcePath }
 
     const taggedPath = getTemporaryPath(trackId, "tagged")
-    await copyWithPrefix(fileStore, seekTableTag, reader, taggedPath)
+    await copyWithPrefix(fileStore, info.seekTableTag, reader, taggedPath)
     return { info, stagedPath: taggedPath }
   } finally {
     reader.close()

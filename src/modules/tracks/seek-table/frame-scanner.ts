@@ -21,6 +21,8 @@ export interface ByteReader {
   readBytes(offset: number, length: number): Promise<Uint8Array>
 }
 
+export type FrameListener = (offset: number, header: FrameHeader) => void
+
 /** The marker of a leading frame that holds encoder metadata instead of audio. */
 type MetadataMarker = "Xing" | "Info" | "VBRI"
 
@@ -61,7 +63,7 @@ async function readChunk(reader: ByteReader, offset: number): Promise<Uint8Array
  */
 export async function scanFrames(
   reader: ByteReader,
-  onFrame: (offset: number, header: FrameHeader) => void
+  onFrame: FrameListener
 ): Promise<MetadataMarker | null> {
   let marker: MetadataMarker | null = null
   let isFirstFrame = true

@@ -1,4 +1,4 @@
-import { type ByteReader, scanFrames } from "./frame-scanner"
+import { type ByteReader, type FrameListener, scanFrames } from "./frame-scanner"
 import { encodeMlltTag, type SeekPoint } from "./id3-tag"
 
 /** Media3 keeps 24 bytes per point. This allows a point per frame for 1.9 hours at 44.1 kHz. */
@@ -10,8 +10,12 @@ const MAX_CONSTANT_BITRATE_ERROR_MS = 2
  * Returns an ID3 tag with an `MLLT` seek table, to be written before the file's unchanged bytes.
  * Without it, Android seeks in a variable-bitrate MP3 by a 100-entry table or by the first frame's
  * bitrate. Returns null if the file is not an MP3, or if its bitrate already gives exact offsets.
+ * `onFrame` lets the caller use the same scan.
  */
-export async function createSeekTableTag(reader: ByteReader): Promise<Uint8Array | null> {
+export async function createSeekTableTag(
+  reader: ByteReader,
+  onFrame?: FrameListener
+): Promise<Uint8Array | null> {
   let points: SeekPoint[] = []
   let framesPerPoint = 1
   let frameCount = 0
@@ -21,6 +25,7 @@ export async function createSeekTableTag(reader: ByteReader): Promise<Uint8Array
   const endPoint: SeekPoint = { offset: 0, timeMs: 0 }
 
   const marker = await scanFrames(reader, (fileOffset, header) => {
+    onFrame?.(fileOffset, header)
     if (frameCount === 0) {
       firstFrameOffset = fileOffset
       firstBitrateKbps = header.bitrateKbps
