@@ -19,7 +19,7 @@ export const library = {
     album: "アルバム",
   },
   noMusicTitle: "好きな曲を追加しよう",
-  noMusicMessage: "手持ちの音楽ファイルで一緒に歌えます。曲が端末の外に送られることはありません。",
+  noMusicMessage: "手持ちの音楽ファイルで一緒に歌えます。\n曲は端末の外には送信されません。",
   noMatchesTitle: "該当する曲がありません",
   noMatchesMessage: "キーワードを確認するか、絞り込みを解除してください。",
   clearFilters: "絞り込みを解除",

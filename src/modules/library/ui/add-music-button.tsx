@@ -19,7 +19,6 @@ export function AddMusicButton({ isDisabled, ...props }: AddMusicButtonProps): R
   const isImporting = useIsImporting()
   return (
     <ActionButton
-      size="lg"
       icon={Add01Icon}
       label={t("addMusic.title")}
       isDisabled={isDisabled || isImporting}

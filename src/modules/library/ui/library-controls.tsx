@@ -111,13 +111,16 @@ export function LibraryControls({
         <SortPill />
       </View>
       <View className="flex-row gap-3">
-        <AddMusicButton variant="tertiary" className="flex-1 px-2" isDisabled={isSelecting} />
+        <AddMusicButton
+          variant="tertiary"
+          className="h-14 flex-1 rounded-full px-2"
+          isDisabled={isSelecting}
+        />
         <ActionButton
           variant="tertiary"
-          size="lg"
           icon={ShuffleIcon}
           label={t("playback.shuffle")}
-          className="flex-1 px-2"
+          className="h-14 flex-1 rounded-full px-2"
           isDisabled={isSelecting || !hasAvailableTrack}
           onPress={() => shuffleTracks(services, player, tracks)}
         />

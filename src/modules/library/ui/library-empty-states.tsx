@@ -22,7 +22,7 @@ export function NoMusicState(): ReactElement {
         title={t("library.noMusicTitle")}
         message={t("library.noMusicMessage")}
       >
-        <AddMusicButton className="px-8" />
+        <AddMusicButton className="px-6" />
       </EmptyState>
     </View>
   )

@@ -14,7 +14,7 @@ import Animated, {
 import { useIsAppVisible } from "@/lib/use-is-app-visible"
 import { useIsPlaying } from "@/modules/playback/store"
 import type { Track } from "@/modules/tracks/schema"
-import { getPlaceholderColors } from "@/ui/colors"
+import { darkenForBackdrop, getPlaceholderColors } from "@/ui/colors"
 
 const BARS = [
   { restingScale: 0.45, durationMs: 420 },
@@ -55,11 +55,12 @@ export function PlayingBars({ track }: { track: Track }): ReactElement {
   const isAppVisible = useIsAppVisible()
   const isMotionReduced = useReducedMotion()
   const isAnimating = isPlaying && isFocused && isAppVisible && !isMotionReduced
+  const placeholderColor = darkenForBackdrop(getPlaceholderColors(track.title)[0])
   return (
     <View
       testID="playing-bars"
       // An opaque fill hides the placeholder's note glyph, which would show between the bars.
-      style={track.coverUri === null && { backgroundColor: getPlaceholderColors(track.title)[1] }}
+      style={track.coverUri === null && { backgroundColor: placeholderColor }}
       className="absolute inset-0 flex-row items-center justify-center gap-0.75 rounded-lg bg-black/50"
     >
       {BARS.map((bar) => (
