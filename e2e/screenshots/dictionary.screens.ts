@@ -8,6 +8,7 @@ import {
   pressButton,
 } from "../support/app"
 import { longPressFirstSense, tapWord } from "../support/dictionary"
+import { createTextFile } from "../support/lyric-files"
 import { defineMainScreens, defineScreens } from "./capture"
 
 const IMPORTED_LYRICS = [
@@ -18,15 +19,17 @@ const IMPORTED_LYRICS = [
 
 async function importLyrics(page, strings, text) {
   await pressButton(page, strings.nowPlaying.menu)
-  await pickFiles(page, () => pressButton(page, strings.common.importLyrics), {
-    name: "song.lrc",
-    mimeType: "text/plain",
-    buffer: Buffer.from(text),
-  })
+  await pickFiles(
+    page,
+    () => pressButton(page, strings.common.importLyrics),
+    createTextFile("song.lrc", text)
+  )
 }
 
 defineMainScreens("dictionary", async ({ page, capture, strings }) => {
   const { dictionary, common } = strings
+  await openTab(page, "settings")
+  await page.getByRole("switch", { name: strings.settings.advancedEnabled.label }).click()
   await playTrack(page)
   await pauseAt(page, 9000)
   await pressButton(page, new RegExp(strings.playback.speed))
@@ -54,7 +57,7 @@ defineScreens("translate on web", async ({ page, capture, strings }) => {
   await capture("translation-offline")
   await page.context().setOffline(false)
   await capture("translation-loading")
-  await page.getByRole("progressbar").first().waitFor({ state: "detached" })
+  await page.getByText(strings.dictionary.web.loading).waitFor({ state: "detached" })
   await capture("translation")
 })
 
@@ -73,7 +76,8 @@ defineScreens(
     await tapWord(page, "Hello", "Hello")
     await capture("dictionary-no-entry")
     await closeSheet(page)
-    await tapWord(page, "Hello", "宇宙")
+    await capture("readings-generated")
+    await tapWord(page, "掛ける", "宇宙")
     await pressButton(page, strings.dictionary.correction.title)
     await getDialog(page).getByRole("textbox").fill("空")
     await pressButton(page, strings.common.save)
@@ -81,8 +85,6 @@ defineScreens(
     await getDialog(page).getByRole("textbox").fill("sora")
     await pressButton(page, strings.common.save)
     await capture("dictionary-corrected")
-    await closeSheet(page)
-    await capture("readings-generated")
   },
   ["light", "small"]
 )
