@@ -33,13 +33,13 @@ const MAX_WORD_LENGTH = 60
 const LENGTHENING_PATTERN = /[ーっッぁぃぅぇぉァィゥェォ]+$/
 
 /** The spellings to try, in order, for a word that has no entry as it is written. */
-function getRespellings(word: string, { lemma }: WordContext): string[] {
+function getRespellings(word: string, { lemma, partOfSpeech }: WordContext): string[] {
   return [
     // Sung spellings: だよー, 好きっ, ずーっと.
     word.replace(LENGTHENING_PATTERN, ""),
     word.replace(/([ぁ-ゖ])ー+/g, "$1"),
     // An inflection without a rule, such as the dialect form 言うて.
-    normalizeText(lemma ?? ""),
+    lemma && (partOfSpeech === "verb" || partOfSpeech === "adjective") ? lemma : word,
     // IPADIC joins some words with a polite prefix or a particle: お花, 本当は, はらりと.
     word.replace(/^[おご](?=[一-鿿])/, ""),
     word.replace(/(..)[とにのはも]$/, "$1"),

@@ -26,16 +26,18 @@ interface Sense {
 }
 
 const MAX_SENSE_COUNT = 5
+const GRAMMATICAL_ROLES = ["particle", "auxiliary"] as const
 
 function selectSenses({ entry, conjugationClass }: Candidate, context: WordContext): Sense[] {
   const senses = entry.senses.map((text, index) => ({
     text,
     tags: entry.sensePos?.[index] ?? entry.pos,
   }))
+  const roles = context.partOfSpeech ? [context.partOfSpeech] : GRAMMATICAL_ROLES
   const isPreferred = ({ tags }: Sense): boolean =>
     conjugationClass
       ? tags.includes(conjugationClass)
-      : agreesWithToken(tags, context.partOfSpeech ?? "particle")
+      : roles.some((role) => agreesWithToken(tags, role))
   const sortedSenses = [
     ...senses.filter(isPreferred),
     ...senses.filter((sense) => !isPreferred(sense)),

@@ -13,7 +13,9 @@ const PENALTIES = {
   otherReading: 100,
   otherPartOfSpeech: 70,
   otherLemma: 25,
-  otherKanaScript: 60,
+  otherKanaScript: 50,
+  shortCausative: 45,
+  literaryClass: 15,
 }
 
 /** Returns the entry's reading that the surface has, in the line if `context` gives one. */
@@ -40,6 +42,12 @@ function getPenalty(candidate: Candidate, context: WordContext): number {
   const { entry, surface, inflections, rarity } = candidate
   let penalty = rarity + inflections.length * PENALTIES.perInflection
   if (!findReading(candidate, context)) penalty += PENALTIES.otherReading
+  // A short causative with an entry of its own is that word: 揺らす, not a form of 揺る.
+  const isShortCausative =
+    inflections[0] === "causative" && inflections[1] !== "passive" && !surface.includes("せ")
+  if (isShortCausative) penalty += PENALTIES.shortCausative
+  // 信じて is 信じる before it is the literary 信ずる.
+  if (candidate.conjugationClass === "vz") penalty += PENALTIES.literaryClass
   // An expression can play any role, and the analyzer sees only its first word: いけない, でしょう.
   if (!entry.pos.includes("exp")) penalty += getContextPenalty(candidate, context)
   // The index folds kana, but ハート is a heart before it is any word spelled はーと.

@@ -51,7 +51,11 @@ export function findNumeralMatches(
  */
 export function findPartMatches(store: EntryStore, word: string): DictionaryMatch[] {
   for (let length = word.length; WORD_PART_PATTERN.test(word.slice(0, length)); length--) {
-    const [bestMatch] = findWholeMatches(store, word.slice(0, length), {})
+    const part = word.slice(0, length)
+    // Part of a loanword is another loanword, never the reading of a word in kanji.
+    const bestMatch = findWholeMatches(store, part, {}).find(
+      ({ baseForm }) => containsKanji(part) || baseForm === part
+    )
     if (!bestMatch) continue
     const remainingMatches = findPartMatches(store, word.slice(length))
     return length === word.length || remainingMatches.length > 0

@@ -3,17 +3,18 @@ import { getScript } from "../text/script"
 import type { Morpheme } from "./morpheme"
 
 // These sets mirror the deinflection rules, so that the dictionary can explain a whole word.
-const INFLECTING_AUXILIARIES = new Set("ない たい た ます う ぬ ん まい へん ねえ ねぇ".split(" "))
-const INFLECTING_PARTICLES = new Set("て で ば たり だり ながら つつ ちゃ じゃ たって".split(" "))
-const VERBS_AFTER_STEM = new Set(
-  "れる られる せる させる す さす がる すぎる 過ぎる なさる てる でる てく でく とく どく ちゃう じゃう ちまう じまう".split(
-    " "
-  )
+const INFLECTING_AUXILIARIES = createWordSet("ない たい た ます う ぬ ん まい へん ねえ ねぇ")
+const INFLECTING_PARTICLES = createWordSet("て で ば たり だり ながら つつ ちゃ じゃ たって")
+const VERBS_AFTER_STEM = createWordSet(
+  "れる られる せる させる す さす がる すぎる 過ぎる なさる",
+  "てる でる てく でく とく どく ちゃう じゃう ちまう じまう"
 )
-const VERBS_AFTER_TE_FORM = new Set(
-  "いる る いく ゆく く 行く いける くる みる しまう おく".split(" ")
-)
+const VERBS_AFTER_TE_FORM = createWordSet("いる る いく ゆく く 行く いける くる みる しまう おく")
 const NON_INITIAL_CHARACTERS = "ーぁぃぅぇぉゃゅょァィゥェォャュョ々"
+
+function createWordSet(...wordLists: string[]): Set<string> {
+  return new Set(wordLists.flatMap((wordList) => wordList.split(" ")))
+}
 
 function isConjugating({ partOfSpeech }: LexiconEntry): boolean {
   return partOfSpeech === "verb" || partOfSpeech === "adjective" || partOfSpeech === "auxiliary"
