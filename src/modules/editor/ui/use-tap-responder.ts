@@ -75,6 +75,8 @@ export function useTapResponder(session: EditorSession): TapResponder {
       onResponderEnd: handleTouchEnd,
       onResponderRelease: handleRelease,
       onResponderTerminate: handleRelease,
+      // VoiceOver calls this, and TalkBack performs the action.
+      onAccessibilityTap: () => stampNextUnit(readPlayheadMs(session.player)),
       accessibilityActions: [{ name: "activate" }],
       onAccessibilityAction: () => stampNextUnit(readPlayheadMs(session.player)),
     },
