@@ -1,7 +1,7 @@
 // Run by npm's `prepare` script. Writes the notices that Settings shows: one JSON line for each
 // production dependency of the app, direct or transitive, and one for the lexicon's source data.
 
-import { scanDependencies } from "@callstack/licenses"
+import { scanDependencies } from "@callstack/licenses/node"
 import { sortBy } from "es-toolkit/array"
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs"
 import { dirname, join } from "node:path"
