@@ -24,6 +24,8 @@ async function importLyrics(page, strings, text) {
     () => pressButton(page, strings.common.importLyrics),
     createTextFile("song.lrc", text)
   )
+  await page.getByText("Lyrics imported").first().waitFor()
+  await page.getByText("Lyrics imported").first().waitFor({ state: "detached" })
 }
 
 defineMainScreens("dictionary", async ({ page, capture, strings }) => {

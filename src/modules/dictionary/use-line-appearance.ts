@@ -1,5 +1,6 @@
 import type { Analyzer } from "@utaori/japanese"
 import { useMemo } from "react"
+import { useWindowDimensions } from "react-native"
 
 import { type LineAppearance, LYRIC_FONT_SIZES } from "@/modules/lyrics/pane/pane-options"
 import { useAreLearnerToolsAllowed } from "@/modules/settings-store/use-learner-tools"
@@ -9,6 +10,9 @@ import { applyAuthoredRomaji } from "./authored-romaji"
 import { catchAssetError } from "./catch-asset-error"
 import { getLineTokens, isJapanese } from "./line-tokens"
 import { useAnalyzer } from "./queries"
+
+const MIN_REGULAR_WINDOW_WIDTH = 360
+const NARROW_WINDOW_FONT_SCALE = 0.86
 
 function createTokenGetter(analyzer: Analyzer): LineAppearance["getTokens"] {
   return (line) =>
@@ -26,7 +30,8 @@ export function useLineAppearance(language: string): LineAppearance | null {
   const [showFurigana] = useSetting("showFurigana")
   const [isRomajiEnabled] = useSetting("showRomaji")
   const [showTranslation] = useSetting("showTranslation")
-  const fontSize = LYRIC_FONT_SIZES[lyricSize]
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH
+  const fontSize = LYRIC_FONT_SIZES[lyricSize] * (isNarrow ? NARROW_WINDOW_FONT_SCALE : 1)
   const showRomaji = isRomajiEnabled && areLearnerToolsAllowed && isJapanese(language)
 
   const getTokens = useMemo(() => (analyzer ? createTokenGetter(analyzer) : undefined), [analyzer])

@@ -109,7 +109,7 @@ export function EntryView({ line, result, onCorrectReading }: EntryViewProps): R
           )}
           <PlayButton variant="smallDisc" />
         </View>
-        <View className="mt-0.5 flex-row flex-wrap items-center gap-1">
+        <View className="mt-1.5 flex-row flex-wrap items-center gap-1">
           {token.romaji !== "" && (
             <Text className="mr-1.5 max-w-full font-medium text-muted">{token.romaji}</Text>
           )}

@@ -12,18 +12,22 @@ import { Pill } from "@/ui/pill"
 import { Text } from "@/ui/text"
 
 import { stopLineLoop } from "../line-loop"
+import { isJapanese } from "../line-tokens"
 import { reopenAssets, useReadingStatus } from "../queries"
 import { useDictionaryStore } from "../store"
 import { useLineLoopLifetime } from "../use-line-loop-lifetime"
 import { GestureHint } from "./gesture-hint"
 
-/** Notices that float over the lyric pane, so that none of them moves the lyrics. */
+/** Notices float over the lyric pane, and the caption has a reserved row, so the lyrics never move. */
 export function PaneOverlay({
   lyric,
   appearance: { showFurigana, showRomaji },
+  backgroundColor,
 }: {
   lyric: Lyric
   appearance: LineAppearance
+  /** The color at the bottom of the pane. */
+  backgroundColor: string
 }): ReactElement {
   const { t } = useTranslation()
   const [hasSeenHint, setHasSeenHint] = useSetting("hasSeenDictionaryHint")
@@ -48,10 +52,14 @@ export function PaneOverlay({
           <GestureHint onDismiss={() => setHasSeenHint(true)} />
         </View>
       )}
-      {shownStatus === "generated" && (
-        <Text className="absolute bottom-0 left-6 text-xs font-medium text-foreground/70">
-          {t("dictionary.generatedReadings")}
-        </Text>
+      {isJapanese(lyric.language) && (
+        <View className="h-5.5 justify-end px-6" style={{ backgroundColor }}>
+          {shownStatus === "generated" && (
+            <Text className="text-xs font-medium text-foreground/70">
+              {t("dictionary.generatedReadings")}
+            </Text>
+          )}
+        </View>
       )}
       {isLooping && (
         <Pill

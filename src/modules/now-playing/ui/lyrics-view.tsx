@@ -83,7 +83,7 @@ export function LyricsView({
           onWordPress={canLookUp ? openDictionarySheet : undefined}
           onSeek={playFromLine}
         />
-        <PaneOverlay lyric={lyric} appearance={appearance} />
+        <PaneOverlay lyric={lyric} appearance={appearance} backgroundColor={backgroundColors[1]} />
       </View>
       {lyric.timing === "none" && (
         <UntimedPrompt trackId={track.id} backgroundColor={backgroundColors[1]} />
