@@ -48,7 +48,7 @@ export const about = {
       edict: "JMdict/EDICT project",
       kanjidic: "KANJIDIC project",
       edrdgLicense: "EDRDG license",
-      creativeCommons: "CC BY-SA 4.0",
+      creativeCommons: "CC BY-SA 3.0",
       jsut: "JSUT labels",
     },
   },

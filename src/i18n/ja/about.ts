@@ -48,7 +48,7 @@ export const about = {
       edict: "JMdict/EDICTプロジェクト",
       kanjidic: "KANJIDICプロジェクト",
       edrdgLicense: "EDRDGライセンス",
-      creativeCommons: "CC BY-SA 4.0",
+      creativeCommons: "CC BY-SA 3.0",
       jsut: "JSUTラベル",
     },
   },

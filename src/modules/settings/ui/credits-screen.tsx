@@ -17,7 +17,7 @@ const LINK_URLS = {
   edict: "https://www.edrdg.org/wiki/index.php/JMdict-EDICT_Dictionary_Project",
   kanjidic: "https://www.edrdg.org/wiki/index.php/KANJIDIC_Project",
   edrdgLicense: "https://www.edrdg.org/edrdg/licence.html",
-  creativeCommons: "https://creativecommons.org/licenses/by-sa/4.0/",
+  creativeCommons: "https://creativecommons.org/licenses/by-sa/3.0/",
   jsut: "https://github.com/sarulab-speech/jsut-label",
 }
 
