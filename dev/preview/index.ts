@@ -2,6 +2,7 @@ import "@expo/metro-runtime"
 import "@/global.css"
 import "./preview.css"
 import "./back-handler"
+import "./emulated-mouse"
 
 import { maybeCompleteAuthSession } from "expo-web-browser"
 
