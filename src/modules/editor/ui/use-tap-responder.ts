@@ -27,8 +27,11 @@ export function useTapResponder(session: EditorSession): TapResponder {
   const holdTimer = useRef<ReturnType<typeof setTimeout>>(undefined)
   useEffect(() => () => clearTimeout(holdTimer.current), [])
 
-  function stampNextUnit(timeMs: number): Tap | null {
-    const tap = tapNextUnit(session, timeMs)
+  function stampNextUnit(eventTimestampMs?: number): Tap | null {
+    // If the audio stalled while the touch waited, the backdated time can precede the previous tag.
+    const tap =
+      tapNextUnit(session, readPlayheadMs(session.player, eventTimestampMs)) ??
+      tapNextUnit(session, readPlayheadMs(session.player))
     if (tap) playStampHaptic()
     else playRefusalHaptic()
     return tap
@@ -42,7 +45,7 @@ export function useTapResponder(session: EditorSession): TapResponder {
 
   function handleTouchStart({ nativeEvent }: GestureResponderEvent): void {
     const { identifier, timestamp } = nativeEvent
-    const tap = stampNextUnit(readPlayheadMs(session.player, timestamp))
+    const tap = stampNextUnit(timestamp)
     cancelHold()
     setIsPressed(true)
     if (!tap?.canHold) return
@@ -76,9 +79,9 @@ export function useTapResponder(session: EditorSession): TapResponder {
       onResponderRelease: handleRelease,
       onResponderTerminate: handleRelease,
       // VoiceOver calls this, and TalkBack performs the action.
-      onAccessibilityTap: () => stampNextUnit(readPlayheadMs(session.player)),
+      onAccessibilityTap: () => stampNextUnit(),
       accessibilityActions: [{ name: "activate" }],
-      onAccessibilityAction: () => stampNextUnit(readPlayheadMs(session.player)),
+      onAccessibilityAction: () => stampNextUnit(),
     },
   }
 }
