@@ -14,6 +14,9 @@ const ASSET_MODULES = {
 export type BundledAssetName = keyof typeof ASSET_MODULES
 
 export async function getAssetUri(name: BundledAssetName): Promise<string> {
-  const asset = await Asset.fromModule(ASSET_MODULES[name]).downloadAsync()
+  // In an Android release build, fromModule marks an image as downloaded, with a drawable resource
+  // name as its localUri. A new Asset is copied to a file instead.
+  const { type, hash, uri } = Asset.fromModule(ASSET_MODULES[name])
+  const asset = await new Asset({ name, type, hash, uri }).downloadAsync()
   return asset.localUri ?? asset.uri
 }
