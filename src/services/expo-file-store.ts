@@ -1,4 +1,5 @@
-import { Directory, File, FileMode, Paths } from "expo-file-system"
+import { createId } from "@paralleldrive/cuid2"
+import { Directory, File, type FileHandle, FileMode, Paths } from "expo-file-system"
 
 import { excludeFromBackup } from "../../modules/backup-exclusion"
 import type { FileStore } from "./file-store"
@@ -15,6 +16,35 @@ function prepareDestination(path: string): File {
 
 async function deleteIfExists(file: File): Promise<void> {
   if (file.exists) file.delete()
+}
+
+/** An Android document provider can serve a file as a pipe, which has no offset and no size. */
+async function openSeekableHandle(file: File): Promise<FileHandle> {
+  const handle = file.open(FileMode.ReadOnly)
+  if (handle.offset !== null) return handle
+  handle.close()
+
+  const temporaryFile = new File(Paths.cache, createId())
+  try {
+    await file.copy(temporaryFile)
+    return temporaryFile.open(FileMode.ReadOnly)
+  } finally {
+    // An open handle keeps the content of a deleted file readable.
+    await deleteIfExists(temporaryFile)
+  }
+}
+
+/**
+ * Rejects on a full disk, which `File.write` does not: Android ignores a short write, and an append
+ * on iOS raises an Objective-C exception.
+ */
+export async function appendBytes(file: File, bytes: Uint8Array): Promise<void> {
+  const handle = file.open(FileMode.Append)
+  try {
+    await handle.writeBytes(bytes)
+  } finally {
+    handle.close()
+  }
 }
 
 export const expoFileStore: FileStore = {
@@ -34,10 +64,10 @@ export const expoFileStore: FileStore = {
     await excludeFromBackup(directory.uri)
   },
   async openReader(uri) {
-    const file = new File(uri)
-    const handle = file.open(FileMode.ReadOnly)
+    const handle = await openSeekableHandle(new File(uri))
     return {
-      sizeBytes: file.size,
+      // File.size is what the document provider reports, which can be 0 or out of date.
+      sizeBytes: handle.size ?? 0,
       readBytes(offset, length) {
         handle.offset = offset
         return handle.readBytes(length)
@@ -49,20 +79,14 @@ export const expoFileStore: FileStore = {
     await new File(sourceUri).copy(prepareDestination(path), { overwrite: true })
   },
   async writeFile(path, bytes) {
-    await prepareDestination(path).write(bytes)
+    const file = getFile(path)
+    file.create({ intermediates: true, overwrite: true })
+    await appendBytes(file, bytes)
   },
   async moveFile(sourceUri, path) {
     await new File(sourceUri).move(prepareDestination(path), { overwrite: true })
   },
-  async appendFile(path, bytes) {
-    // On Android, File.write ignores a short write to a nearly full disk. A handle reports it.
-    const handle = getFile(path).open(FileMode.Append)
-    try {
-      await handle.writeBytes(bytes)
-    } finally {
-      handle.close()
-    }
-  },
+  appendFile: async (path, bytes) => appendBytes(getFile(path), bytes),
   deleteFile: async (path) => deleteIfExists(getFile(path)),
   deleteExternalFile: async (uri) => deleteIfExists(new File(uri)),
 }

@@ -1,6 +1,8 @@
 import { File, Paths } from "expo-file-system"
 import { shareAsync } from "expo-sharing"
 
+import { appendBytes } from "./expo-file-store"
+
 export interface ShareSheet {
   /**
    * Offers a file that consists of `chunks`. `fileName` must contain no path separator. Resolves
@@ -20,7 +22,7 @@ export const expoShareSheet: ShareSheet = {
     const file = new File(`${directoryUri}/${encodeURIComponent(fileName)}`)
     file.create({ intermediates: true, overwrite: true })
     try {
-      for await (const chunk of chunks) await file.write(chunk, { append: true })
+      for await (const chunk of chunks) await appendBytes(file, chunk)
     } catch (error) {
       file.delete()
       throw error
