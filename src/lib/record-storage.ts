@@ -1,3 +1,4 @@
+import { chunk } from "es-toolkit/array"
 import { z } from "zod"
 
 import type { KeyValueStorage } from "@/services/key-value-storage"
@@ -7,6 +8,8 @@ import { createKeyedMutex } from "./keyed-mutex"
 const FORMAT_VERSION = 1
 /** Android's cursor window cannot read back a row of about 2 MB. */
 const MAX_RECORD_BYTES = 1.5 * 1024 * 1024
+/** On a phone, AsyncStorage's multiGet removes duplicate keys in quadratic time. */
+const MAX_KEYS_PER_READ = 250
 
 const envelopeSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), data: z.unknown() })
 const runExclusive = createKeyedMutex()
@@ -44,11 +47,13 @@ export async function readRecords<Data>(
   schema: z.ZodType<Data>
 ): Promise<RecordList<Data>> {
   const result: RecordList<Data> = { records: [], unreadableKeys: [] }
-  for (const [key, json] of await storage.multiGet(await listKeys(storage, keyPrefix))) {
-    try {
-      if (json !== null) result.records.push(parseRecord(json, schema))
-    } catch {
-      result.unreadableKeys.push(key)
+  for (const keys of chunk(await listKeys(storage, keyPrefix), MAX_KEYS_PER_READ)) {
+    for (const [key, json] of await storage.multiGet(keys)) {
+      try {
+        if (json !== null) result.records.push(parseRecord(json, schema))
+      } catch {
+        result.unreadableKeys.push(key)
+      }
     }
   }
   return result

@@ -38,3 +38,11 @@ it("applies concurrent writes to one key in call order", async () => {
 
   expect(await readRecord(storage, "item", schema)).toBe("second")
 })
+
+it("reads more records than one multiGet call takes", async () => {
+  const storage = createInMemoryStorage()
+  const values = Array.from({ length: 600 }, (_, index) => String(index))
+  for (const value of values) await writeRecord(storage, `item:${value}`, schema, value)
+
+  expect((await readRecords(storage, "item:", schema)).records).toEqual(values)
+})
