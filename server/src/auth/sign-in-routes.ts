@@ -22,7 +22,7 @@ import { consumeAttempt, saveAttempt } from "./sign-in-attempts"
 
 const EXPIRED_SIGN_IN_TEXT = `This sign-in has expired. Close this page and try again in Utaori.
 
-サインインの有効期限が切れました。このページを閉じて、Utaoriでもう一度お試しください。
+ログインの有効期限が切れました。このページを閉じて、Utaoriでもう一度お試しください。
 `
 
 // The second is Apple's code for a cancellation.

@@ -8,8 +8,8 @@ export const lyricImport = {
   lineNumbersAndMore: "{{ranges}}行目、ほか{{omittedLineCount}}行",
   timing: {
     none: "タイミングなし",
-    line: "行ごとのタイミング",
-    word: "単語ごとのタイミング",
+    line: "行ごとに同期",
+    word: "単語ごとに同期",
   },
   warnings: {
     line_reordered: {
@@ -26,7 +26,7 @@ export const lyricImport = {
     },
     time_past_end: {
       title_other: "{{count}}行が曲の長さを超えています",
-      outcome: "別バージョン用のファイルかもしれません。",
+      outcome: "長さの違う音源用のファイルかもしれません。",
     },
     heading_skipped: {
       title_other: "{{count}}行を見出しとして扱いました",
