@@ -27,7 +27,7 @@ function createBinaryError(): LyricParseError {
   return new LyricParseError("binary_file", message)
 }
 
-/** Removes byte order marks and stray control characters. Many controls mean binary data. */
+/** Removes byte order marks and control characters. Text with many of the latter is binary data. */
 function cleanText(text: string): string {
   const textRuns = text.match(TEXT_RUN_PATTERN) ?? []
   const printableText = textRuns[0]?.length === text.length ? text : textRuns.join("")
@@ -38,10 +38,21 @@ function cleanText(text: string): string {
   return printableText.replaceAll("\ufeff", "")
 }
 
+function hasUtf16ByteOrderMark(bytes: Uint8Array): boolean {
+  return [0xfe, 0xff].every((byte) => bytes.subarray(0, 2).includes(byte))
+}
+
+/** Some tools end a file with zero bytes, with which it would decode as UTF-16. */
+function removeZeroPadding(bytes: Uint8Array): Uint8Array {
+  if (bytes[bytes.length - 1] !== 0 || hasUtf16ByteOrderMark(bytes)) return bytes
+  const zeroIndex = bytes.indexOf(0)
+  const isPadding = zeroIndex > 0 && bytes.subarray(zeroIndex).every((byte) => byte === 0)
+  return isPadding ? bytes.subarray(0, zeroIndex) : bytes
+}
+
 /** Any data with a zero byte decodes as UTF-16, but only text then has line breaks, spaces or tags. */
 function isBinaryReadAsUtf16(bytes: Uint8Array, text: string): boolean {
-  const hasByteOrderMark = [0xfe, 0xff].every((byte) => bytes.subarray(0, 2).includes(byte))
-  if (hasByteOrderMark || !bytes.includes(0)) return false
+  if (hasUtf16ByteOrderMark(bytes) || !bytes.includes(0)) return false
   return text.split(NON_ASCII_RUN_PATTERN).join("").length < text.length * MIN_UTF16_ASCII_SHARE
 }
 
@@ -75,8 +86,9 @@ export function parseLyricFile(
 ): LyricParseResult {
   return createParseResult(() => {
     assertFileSize(bytes.length)
-    const text = Encoding.convert(bytes, { from: "AUTO", to: "UNICODE", type: "string" })
-    if (isBinaryReadAsUtf16(bytes, text)) throw createBinaryError()
+    const textBytes = removeZeroPadding(bytes)
+    const text = Encoding.convert(textBytes, { from: "AUTO", to: "UNICODE", type: "string" })
+    if (isBinaryReadAsUtf16(textBytes, text)) throw createBinaryError()
     return parseByContent(text)
   }, options)
 }

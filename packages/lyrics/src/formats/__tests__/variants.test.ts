@@ -61,3 +61,9 @@ it.each(Object.keys(ENCODERS))("reads the same LRC and ALRC in %s", (encoding) =
     )
   }
 })
+
+it.each([1, 512])("reads the same UTF-8 song with %i trailing zero bytes", (zeroCount) => {
+  const bytes = new TextEncoder().encode(song + "\0".repeat(zeroCount))
+
+  expect(unwrapResult(parseLyricFile(bytes)).document).toEqual(expectedDocument)
+})
