@@ -43,7 +43,10 @@ export async function readLyricFile(
   }
 }
 
-/** A track without tags has no artist, and its file name as its title. */
+/**
+ * A track without tags has no artist, and its file name as its title. The result has only values of
+ * `document`, because in a batch `track` can be older than its record.
+ */
 function getMissingTags(track: Track, document: LyricDocument): Partial<Track> {
   if (track.artist !== "") return {}
   const [title, artist, album] = [document.title, document.artist, document.album].map((tag) =>
@@ -52,9 +55,9 @@ function getMissingTags(track: Track, document: LyricDocument): Partial<Track> {
   const fileStem = track.originalFileName.replace(FILE_EXTENSION_PATTERN, "")
   const hasFallbackTitle = track.title.normalize().trim() === fileStem.normalize().trim()
   return {
-    title: hasFallbackTitle && title ? title : track.title,
-    artist: artist ?? "",
-    album: track.album ?? album ?? null,
+    ...(title && hasFallbackTitle && { title }),
+    ...(artist && { artist }),
+    ...(album && track.album === null && { album }),
   }
 }
 

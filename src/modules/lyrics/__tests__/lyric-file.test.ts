@@ -1,7 +1,7 @@
 import { MAX_LYRIC_FILE_BYTES } from "@utaori/lyrics"
 import { describe, expect, it, vi } from "vitest"
 
-import { loadTracks } from "@/modules/tracks/actions"
+import { loadTracks, runTrackBatch } from "@/modules/tracks/actions"
 import { getTrack } from "@/modules/tracks/store"
 
 import { seedTrack } from "../../../../dev/testing/seed"
@@ -56,6 +56,20 @@ describe("title and artist tags", () => {
     await importText(await createLibrary({ title: "kite", artist: "Ren" }), TAGGED_TEXT)
 
     expect(getTrack("kite")).toMatchObject({ title: "kite", artist: "Ren", album: null })
+  })
+
+  it("are kept when a later file of the same batch has none", async () => {
+    const services = await createLibrary({ title: "kite", artist: "" })
+    // In a larger library, a batch defers its store updates.
+    for (let index = 0; index < 40; index++) await seedTrack(services, `other${index}`)
+    await loadTracks(services)
+
+    await runTrackBatch(services, async (batch) => {
+      for (const text of [TAGGED_TEXT, "[00:01.00]red"])
+        await importLyricFile(services, "kite", new TextEncoder().encode(text), batch)
+    })
+
+    expect(getTrack("kite")).toMatchObject({ title: "Red Kite", artist: "Mika", album: "Sky" })
   })
 
   it.each([0, 301])("are ignored at a length of %i", async (length) => {
