@@ -82,7 +82,13 @@ export function SegmentFill({
       <SegmentText segment={segment} typography={typography} color={color} />
       {hasHeldNote && (
         <Animated.View aria-hidden style={[styles.overlay, glowStyle]}>
-          <SegmentText hasGlow segment={segment} typography={typography} color={fillColor} />
+          <SegmentText
+            isOverlay
+            hasGlow
+            segment={segment}
+            typography={typography}
+            color={fillColor}
+          />
         </Animated.View>
       )}
       <Animated.View aria-hidden testID="word-fill" style={[styles.overlay, edgeInset, clipStyle]}>
@@ -94,7 +100,7 @@ export function SegmentFill({
             <Animated.View
               style={[edgePadding, { left: direction * layerIndex * edgeStep }, contentStyle]}
             >
-              <SegmentText segment={segment} typography={typography} color={fillColor} />
+              <SegmentText isOverlay segment={segment} typography={typography} color={fillColor} />
             </Animated.View>
           </View>
         ))}

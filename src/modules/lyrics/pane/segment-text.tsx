@@ -24,6 +24,8 @@ export interface SegmentTextProps {
   typography: SegmentTypography
   color: string
   hasGlow?: boolean
+  /** Set for a copy that covers the segment, and so has only its width available. */
+  isOverlay?: boolean
 }
 
 function GlyphRun({ fontSize, style, ...props }: TextProps & { fontSize: number }): ReactElement {
@@ -43,6 +45,7 @@ export function SegmentText({
   typography,
   color,
   hasGlow,
+  isOverlay,
 }: SegmentTextProps): ReactElement {
   const { fontSize, hasFurigana, hasRomaji } = typography
   const cells = hasFurigana
@@ -58,7 +61,7 @@ export function SegmentText({
   ]
 
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, isOverlay && styles.overlay]}>
       <View style={styles.cells}>
         {cells.map(({ text, furigana }: LineSegment["cells"][number], cellIndex) => (
           <View key={cellIndex} style={[styles.column, !furigana && styles.wrappingCell]}>
@@ -87,6 +90,9 @@ export function SegmentText({
 
 const styles = StyleSheet.create({
   column: { alignItems: "center" },
+  // Android floors the available width to pixels. Without this tolerance, a floating-point error
+  // would wrap the last character of a text that fits exactly.
+  overlay: { marginHorizontal: -0.02 },
   cells: { flexDirection: "row", maxWidth: "100%" },
   wrappingCell: { flexShrink: 1 },
   text: { fontFamily: "Inter", fontWeight: "700", userSelect: "none" },
