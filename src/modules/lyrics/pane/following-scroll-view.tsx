@@ -19,7 +19,7 @@ interface FollowingScrollViewProps {
   pinnedIndex: number
   viewportHeight: number
   isFollowingPaused: boolean
-  renderRow: (rowIndex: number) => ReactElement | null
+  renderRow: (rowIndex: number, isAutoScrolling: () => boolean) => ReactElement | null
 }
 
 /**
@@ -34,7 +34,7 @@ export function FollowingScrollView({
   isFollowingPaused,
   renderRow,
 }: FollowingScrollViewProps): ReactElement {
-  const { scrollRef, scrollToOffset, stopScrolling, isScrollingByUser } =
+  const { scrollRef, scrollToOffset, stopScrolling, isAutoScrolling, isScrollingByUser } =
     useSpringScroll(viewportHeight)
   const [geometry] = useState(() => new RowGeometry(rowCount))
   const [isBrowsing, setIsBrowsing] = useState(false)
@@ -114,7 +114,7 @@ export function FollowingScrollView({
             collapsable={false}
             onLayout={({ nativeEvent }) => handleRowLayout(rowIndex, nativeEvent.layout.height)}
           >
-            {renderRow(rowIndex)}
+            {renderRow(rowIndex, isAutoScrolling)}
           </View>
         )
       )}

@@ -17,7 +17,7 @@ import { getLineStyle } from "./line-style"
 import type { LineAppearance, LineHandlers } from "./pane-options"
 import { SegmentFill } from "./segment-fill"
 import { SegmentText, type SegmentTypography } from "./segment-text"
-import { useDoubleTap } from "./use-double-tap"
+import { useTapRecognizer } from "./use-tap-recognizer"
 
 const BACKGROUND_LINE_SCALE = 0.7
 const SPACE_WIDTH_RATIO = 0.27
@@ -41,6 +41,7 @@ interface LyricLineViewProps extends LineHandlers {
   displayTimeMs: DerivedValue<number>
   appearance: LineAppearance
   selectedRange?: TextRange | null
+  isAutoScrolling: () => boolean
 }
 
 export const LyricLineView = memo(function LyricLineView({
@@ -50,6 +51,7 @@ export const LyricLineView = memo(function LyricLineView({
   displayTimeMs,
   appearance,
   selectedRange,
+  isAutoScrolling,
   onWordPress,
   onSeek,
 }: LyricLineViewProps): ReactElement {
@@ -90,7 +92,7 @@ export const LyricLineView = memo(function LyricLineView({
     onWordPress?.({ lineIndex, startOffset, endOffset })
   }
 
-  const handleTap = useDoubleTap(seekToLine)
+  const { handleTouchStart, getTapProps } = useTapRecognizer(seekToLine, isAutoScrolling)
   const lookUpSegments = onWordPress ? segments.filter((segment) => segment.romaji !== "") : []
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -110,8 +112,10 @@ export const LyricLineView = memo(function LyricLineView({
       <Pressable
         key={segment.startOffset}
         accessible={false}
+        // TalkBack also stops at any focusable view.
+        tabIndex={-1}
         style={[styles.segment, isRightAligned ? { marginLeft: gap } : { marginRight: gap }]}
-        onPress={() => handleTap(() => pressWord(segment))}
+        {...getTapProps(() => pressWord(segment))}
       >
         {isSelected && <View testID="selected-word" style={styles.selection} />}
         {hasFill && spans.length > 0 ? (
@@ -147,7 +151,8 @@ export const LyricLineView = memo(function LyricLineView({
       onAccessibilityAction={handleAccessibilityAction}
       // VoiceOver calls this instead of the "activate" action.
       onAccessibilityTap={seekToLine}
-      onPress={() => handleTap()}
+      onTouchStart={handleTouchStart}
+      {...getTapProps()}
     >
       <Animated.View
         style={[

@@ -46,7 +46,7 @@ export function LyricPane({
   const [topColor, bottomColor] = backgroundColors
   const fadeHeight = Math.min(MAX_FADE_HEIGHT, viewportHeight / 6)
 
-  function renderRow(rowIndex: number): ReactElement | null {
+  function renderRow(rowIndex: number, isAutoScrolling: () => boolean): ReactElement | null {
     const row = rows[rowIndex]
     if (!row || phaseTimeMs === null) return null
     const phase = getRowPhase(row, phaseTimeMs)
@@ -70,6 +70,7 @@ export function LyricPane({
         displayTimeMs={displayTimeMs}
         appearance={appearance}
         selectedRange={rowIndex === selectedIndex ? selectedWord : null}
+        isAutoScrolling={isAutoScrolling}
         onWordPress={onWordPress}
         onSeek={onSeek}
       />

@@ -1,4 +1,4 @@
-import { useRef } from "react"
+import { useCallback, useRef } from "react"
 import type Animated from "react-native-reanimated"
 import {
   type AnimatedRef,
@@ -22,6 +22,8 @@ interface SpringScroll {
   /** Jumps instead of animating when the rows on the way are not mounted. */
   scrollToOffset: (targetOffset: number) => void
   stopScrolling: () => void
+  /** Its identity is stable, so it can be a prop of a memoized row. */
+  isAutoScrolling: () => boolean
   /** Records a scroll event, and returns whether something other than the spring caused it. */
   isScrollingByUser: (eventOffset: number) => boolean
 }
@@ -42,19 +44,21 @@ export function useSpringScroll(viewportHeight: number): SpringScroll {
     }
   )
 
-  function isSpringActive(): boolean {
-    return Date.now() - startedAtMs.current < SETTLING_DURATION_MS
-  }
+  const isAutoScrolling = useCallback(
+    () => Date.now() - startedAtMs.current < SETTLING_DURATION_MS,
+    []
+  )
 
   return {
     scrollRef,
+    isAutoScrolling,
     scrollToOffset(targetOffset) {
       if (Math.abs(targetOffset - restOffset.current) > viewportHeight * 1.5)
         jumpedAtMs.current = Date.now()
       if (Date.now() - jumpedAtMs.current < LAYOUT_DURATION_MS) {
         springOffset.set(targetOffset)
       } else {
-        if (!isSpringActive()) springOffset.set(restOffset.current)
+        if (!isAutoScrolling()) springOffset.set(restOffset.current)
         springOffset.set(withSpring(targetOffset, SPRING_CONFIG))
       }
       restOffset.current = targetOffset
@@ -65,7 +69,7 @@ export function useSpringScroll(viewportHeight: number): SpringScroll {
       startedAtMs.current = 0
     },
     isScrollingByUser(eventOffset) {
-      if (isSpringActive() || Math.abs(eventOffset - restOffset.current) < OFFSET_TOLERANCE)
+      if (isAutoScrolling() || Math.abs(eventOffset - restOffset.current) < OFFSET_TOLERANCE)
         return false
       restOffset.current = eventOffset
       springOffset.set(null)

@@ -117,6 +117,59 @@ it("plays from a double-tapped line while paused", async () => {
   expect(services.audioEngine.playlist.isPlaying).toBe(true)
 })
 
+it("recognizes a double tap whose second touch ends after the timeout", async () => {
+  const services = await createServices()
+  await launchPlayer(services, ["a"])
+  const line = screen.getByRole("button", { name: "white sail" })
+
+  await fireEvent.press(line)
+  await advanceTime(250)
+  await fireEvent(line, "touchStart")
+  await advanceTime(150)
+  await fireEvent.press(line)
+
+  expect(services.audioEngine.playlist.positionMs).toBe(8000)
+})
+
+describe("while the pane scrolls to the current line", () => {
+  async function touchLine(name, { hasPress }) {
+    const line = screen.getByRole("button", { name })
+    await fireEvent(line, "touchStart")
+    if (hasPress) await fireEvent.press(line)
+    await fireEvent(line, "touchEnd", { preventDefault: jest.fn() })
+  }
+
+  it("recognizes taps that the scroll view captures", async () => {
+    const services = await createServices()
+    await launchPlayer(services, ["a"])
+
+    await touchLine("white sail", { hasPress: false })
+    await touchLine("white sail", { hasPress: false })
+
+    expect(services.audioEngine.playlist.positionMs).toBe(8000)
+  })
+
+  it("counts a press and the end of its touch as one tap", async () => {
+    const services = await createServices()
+    await launchPlayer(services, ["a"])
+
+    await touchLine("white sail", { hasPress: true })
+
+    expect(services.audioEngine.playlist.positionMs).toBe(0)
+  })
+
+  it("does not count a drag as a tap", async () => {
+    const services = await createServices()
+    await launchPlayer(services, ["a"])
+
+    await touchLine("white sail", { hasPress: false })
+    await fireEvent(screen.getByRole("button", { name: "white sail" }), "scrollBeginDrag")
+    await touchLine("white sail", { hasPress: false })
+
+    expect(services.audioEngine.playlist.positionMs).toBe(0)
+  })
+})
+
 it("highlights a double-tapped line despite a negative offset", async () => {
   const services = await createServices()
   await saveSetting(services, "globalOffsetMs", -300)
