@@ -2,6 +2,7 @@ import { Tabs } from "heroui-native/tabs"
 import type { ReactElement } from "react"
 
 import type { SelectionProps } from "./option-sheet"
+import { MAX_FONT_SCALE } from "./text"
 
 export function SegmentedControl<Value extends string>({
   options,
@@ -19,7 +20,11 @@ export function SegmentedControl<Value extends string>({
             hitSlop={3}
             className="min-h-9.5 flex-1"
           >
-            <Tabs.Label numberOfLines={1} className="font-sans text-sm font-semibold">
+            <Tabs.Label
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              className="font-sans text-sm font-semibold"
+            >
               {option.label}
             </Tabs.Label>
           </Tabs.Trigger>

@@ -2,8 +2,9 @@ import { FieldError } from "heroui-native/field-error"
 import { Input } from "heroui-native/input"
 import { TextField as FieldContainer } from "heroui-native/text-field"
 import type { ComponentProps, ReactElement } from "react"
+import { useUniwind } from "uniwind"
 
-import { MAX_FONT_SCALE, Text } from "./text"
+import { Text } from "./text"
 
 type TextFieldProps = ComponentProps<typeof Input> & {
   label: string
@@ -12,17 +13,14 @@ type TextFieldProps = ComponentProps<typeof Input> & {
 }
 
 export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
+  const { theme } = useUniwind()
+
   return (
     <FieldContainer isInvalid={errorMessage !== undefined}>
       <Text aria-hidden className="text-sm font-medium text-muted">
         {label}
       </Text>
-      <Input
-        variant="secondary"
-        aria-label={label}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        {...inputProps}
-      />
+      <Input variant="secondary" aria-label={label} keyboardAppearance={theme} {...inputProps} />
       <FieldError role="alert" aria-live="polite">
         {errorMessage}
       </FieldError>

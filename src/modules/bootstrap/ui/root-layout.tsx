@@ -1,5 +1,5 @@
 import { QueryClientProvider } from "@tanstack/react-query"
-import { Stack } from "expo-router"
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router"
 import { hide as hideSplashScreen } from "expo-splash-screen"
 import { StatusBar } from "expo-status-bar"
 import { useThemeColor } from "heroui-native/hooks"
@@ -28,12 +28,23 @@ function SheetHost(): ReactElement | null {
   return useSheetStore((state) => state.sheet)
 }
 
+/** The navigation theme colors what shows between screens during a transition. */
+function ThemedStack(): ReactElement {
+  const baseTheme = useUniwind().theme === "dark" ? DarkTheme : DefaultTheme
+  const background = useThemeColor("background")
+
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  )
+}
+
 export function RootLayout(): ReactElement | null {
   useAppearanceSettings()
   const app = useRunningApp()
   const { theme } = useUniwind()
   const screenTheme = useScreenTheme()
-  const backgroundColor = useThemeColor("background")
   const insets = useSafeAreaInsets()
 
   useEffect(() => {
@@ -52,6 +63,7 @@ export function RootLayout(): ReactElement | null {
   const config: HeroUINativeConfig = {
     devInfo: { stylingPrinciples: false },
     textProps: { maxFontSizeMultiplier: MAX_FONT_SCALE },
+    textInputProps: { maxFontSizeMultiplier: MAX_FONT_SCALE },
     toast: {
       defaultProps: { placement: "bottom" },
       insets: { bottom: insets.bottom + TOAST_BOTTOM_OFFSET },
@@ -66,7 +78,7 @@ export function RootLayout(): ReactElement | null {
           <ScopedTheme theme={screenTheme}>
             <HeroUINativeProvider config={config}>
               <ScopedTheme theme={theme}>
-                <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+                <ThemedStack />
               </ScopedTheme>
               <StatusBar style={screenTheme === "dark" ? "light" : "dark"} />
               <SheetHost />
