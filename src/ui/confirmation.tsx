@@ -1,8 +1,10 @@
 import { Dialog } from "heroui-native/dialog"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { Keyboard, View } from "react-native"
 import { create } from "zustand"
+
+import { i18n } from "@/i18n/i18n"
 
 import { ActionButton } from "./action-button"
 
@@ -30,9 +32,21 @@ export function closeConfirmation(isConfirmed = false): void {
 /** Shows a dialog. Resolves to false if the user cancels or dismisses it. */
 export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
   closeConfirmation()
+  // The dialog does not avoid the keyboard, which would cover its buttons.
+  Keyboard.dismiss()
   return new Promise((resolve) =>
     useConfirmationStore.setState({ request: { ...options, resolve } })
   )
+}
+
+export function confirmDiscardChanges(): Promise<boolean> {
+  return requestConfirmation({
+    title: i18n.t("common.discardChanges.title"),
+    message: i18n.t("common.discardChanges.message"),
+    confirmLabel: i18n.t("common.discardChanges.discard"),
+    cancelLabel: i18n.t("common.discardChanges.keepEditing"),
+    isDestructive: true,
+  })
 }
 
 export function ConfirmationHost(): ReactElement | null {

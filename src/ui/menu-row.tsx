@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native"
 import { cn } from "tailwind-variants"
 
 import { Icon } from "./icon"
-import { dismissSheet } from "./sheet-store"
+import { dismissSheetAndRun } from "./sheet-store"
 import { Text } from "./text"
 import { reportFailure } from "./toast"
 
@@ -34,7 +34,7 @@ export function MenuRow({
       role={isSelected === undefined ? "button" : "radio"}
       aria-checked={isSelected}
       className="min-h-13 flex-row items-center gap-4 py-2 active:opacity-60"
-      onPress={() => reportFailure(dismissSheet().then(onPress))}
+      onPress={() => reportFailure(dismissSheetAndRun(onPress))}
     >
       {icon && <Icon icon={icon} color={isDestructive ? "danger" : "muted"} />}
       <View className="flex-1">

@@ -7,15 +7,28 @@ export const useSheetStore = create<{ sheet: ReactElement | null }>(() => ({ she
 export const openSheetRef = createRef<BottomSheetRef>()
 
 let presentationCount = 0
+let isDismissing = false
 
 export function unmountSheet(): void {
+  isDismissing = false
   useSheetStore.setState({ sheet: null })
 }
 
 /** Resolves once the sheet is gone. iOS cannot present a picker or another sheet before that. */
 export async function dismissSheet(): Promise<void> {
-  await openSheetRef.current?.dismiss()
-  unmountSheet()
+  isDismissing = true
+  try {
+    await openSheetRef.current?.dismiss()
+  } finally {
+    unmountSheet()
+  }
+}
+
+/** A closing sheet stays pressable, so a call during the animation is ignored. */
+export async function dismissSheetAndRun(action: () => unknown): Promise<void> {
+  if (isDismissing) return
+  await dismissSheet()
+  await action()
 }
 
 /** Replaces the open sheet with `sheet`, an element that renders `Sheet`. Its props are fixed. */

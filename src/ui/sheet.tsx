@@ -12,6 +12,7 @@ import { useTranslation } from "react-i18next"
 import { ScrollView, useWindowDimensions } from "react-native"
 
 import { setAlpha } from "./colors"
+import { confirmDiscardChanges } from "./confirmation"
 import { IconButton } from "./icon-button"
 import { dismissSheet, openSheetRef, unmountSheet } from "./sheet-store"
 
@@ -26,11 +27,15 @@ interface SheetProps {
   listRef?: ComponentProps<typeof BottomSheet>["scrollableRef"]
   /** When false, a close button replaces the drag gesture. */
   isDraggable?: boolean
-  /** When false, only `dismissSheet` closes the sheet, so that a stray tap loses no typed text. */
+  /** Set it to false to protect typed text: gestures are ignored, and Android's back asks first. */
   isDismissible?: boolean
   /** Colors the top of the sheet with a faint gradient. */
   tintColor?: string
   children: ReactNode
+}
+
+async function dismissAfterConfirmation(): Promise<void> {
+  if (await confirmDiscardChanges()) await dismissSheet()
 }
 
 /** The frame of a sheet that `showSheet` opens. It fits its content, and scrolls when too tall. */
@@ -46,6 +51,12 @@ export function Sheet({
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null)
   const maxHeight = useWindowDimensions().height * MAX_BODY_HEIGHT_FRACTION
 
+  // Unless this returns true, a sheet that is not dismissible lets the screen behind it go back.
+  function handleBackPress(): boolean {
+    if (!isDismissible) void dismissAfterConfirmation()
+    return true
+  }
+
   return (
     <BottomSheet
       ref={openSheetRef}
@@ -57,6 +68,7 @@ export function Sheet({
       grabber={isDraggable}
       grabberOptions={{ color: "#8e8e9380", adaptive: false }}
       scrollableRef={listRef ?? scrollRef}
+      onBackPress={handleBackPress}
       onDidDismiss={unmountSheet}
     >
       <BottomSheet.Content className="px-0 pt-7">

@@ -1,13 +1,23 @@
-import { type ToastShowOptions, useToast } from "heroui-native/toast"
+import { type ToastShowConfig, useToast } from "heroui-native/toast"
 import { useEffect } from "react"
+import { AccessibilityInfo, Keyboard, Platform } from "react-native"
 import { createStore } from "zustand"
 
 import { i18n } from "@/i18n/i18n"
 
-const lastToastStore = createStore<{ options: ToastShowOptions }>(() => ({ options: {} }))
+const lastToastStore = createStore<{ options: ToastShowConfig }>(() => ({ options: {} }))
+
+function publishToast(options: ToastShowConfig): void {
+  lastToastStore.setState({ options })
+  // A toast is a live region, which only Android announces.
+  if (Platform.OS === "ios") {
+    const message = [options.label, options.description].filter(Boolean).join("\n")
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true })
+  }
+}
 
 export function showToast(label: string, description?: string): void {
-  lastToastStore.setState({ options: { label, description } })
+  publishToast({ label, description })
 }
 
 export function showErrorToast(
@@ -15,17 +25,17 @@ export function showErrorToast(
   description?: string,
   action?: { label: string; onPress: () => void }
 ): void {
-  lastToastStore.setState({
-    options: {
-      label,
-      description,
-      variant: "danger",
-      duration: 6000,
-      actionLabel: action?.label,
-      onActionPress({ hide }) {
-        hide()
-        action?.onPress()
-      },
+  // The keyboard would cover the toast.
+  Keyboard.dismiss()
+  publishToast({
+    label,
+    description,
+    variant: "danger",
+    duration: 6000,
+    actionLabel: action?.label,
+    onActionPress({ hide }) {
+      hide()
+      action?.onPress()
     },
   })
 }

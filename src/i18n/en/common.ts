@@ -13,6 +13,12 @@ export const common = {
   findOnline: "Find online",
   importLyrics: "Import lyrics",
   typeLyrics: "Type lyrics",
+  discardChanges: {
+    title: "Discard your changes?",
+    message: "Everything since your last save will be lost.",
+    discard: "Discard",
+    keepEditing: "Keep editing",
+  },
   timing: {
     none: "none",
     line: "line",

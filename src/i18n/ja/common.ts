@@ -13,6 +13,12 @@ export const common = {
   findOnline: "オンライン検索",
   importLyrics: "歌詞を読み込む",
   typeLyrics: "歌詞を入力",
+  discardChanges: {
+    title: "変更を破棄しますか？",
+    message: "保存していない変更はすべて失われます。",
+    discard: "破棄",
+    keepEditing: "編集を続ける",
+  },
   timing: {
     none: "なし",
     line: "行",

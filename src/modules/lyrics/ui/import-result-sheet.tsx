@@ -13,7 +13,7 @@ import { ActionButton } from "@/ui/action-button"
 import { Badge } from "@/ui/badge"
 import { Icon } from "@/ui/icon"
 import { Sheet } from "@/ui/sheet"
-import { dismissSheet } from "@/ui/sheet-store"
+import { dismissSheet, dismissSheetAndRun } from "@/ui/sheet-store"
 import { Text } from "@/ui/text"
 import { TimingChip } from "@/ui/timing-chip"
 
@@ -85,7 +85,7 @@ export function ImportResultSheet({
           variant="tertiary"
           label={t("common.editTiming")}
           className="shrink grow"
-          onPress={() => dismissSheet().then(() => openEditor(trackId))}
+          onPress={() => dismissSheetAndRun(() => openEditor(trackId))}
         />
         <ActionButton label={t("common.done")} className="min-w-28 grow" onPress={dismissSheet} />
       </View>

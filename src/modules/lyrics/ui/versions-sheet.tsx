@@ -13,7 +13,7 @@ import { formatDateTime } from "@/lib/format-date-time"
 import { Icon } from "@/ui/icon"
 import { IconButton } from "@/ui/icon-button"
 import { Sheet } from "@/ui/sheet"
-import { dismissSheet } from "@/ui/sheet-store"
+import { dismissSheetAndRun } from "@/ui/sheet-store"
 import { Text } from "@/ui/text"
 import { TimingChip } from "@/ui/timing-chip"
 import { reportFailure } from "@/ui/toast"
@@ -45,7 +45,7 @@ function VersionRow({
         size={20}
         color="muted"
         label={deleteLabel}
-        onPress={() => reportFailure(dismissSheet().then(onDelete))}
+        onPress={() => reportFailure(dismissSheetAndRun(onDelete))}
       />
     </View>
   )
@@ -81,7 +81,7 @@ export function VersionsSheet({
           role="radio"
           aria-checked={isActive}
           className="flex-1 flex-row items-center gap-4 py-2 active:opacity-60"
-          onPress={() => reportFailure(dismissSheet().then(() => onRestore(lyric)))}
+          onPress={() => reportFailure(dismissSheetAndRun(() => onRestore(lyric)))}
         >
           <Icon icon={SOURCE_ICONS[lyric.source]} color={isActive ? "accent" : "muted"} />
           <View className="flex-1">

@@ -11,7 +11,7 @@ import { EmptyState } from "@/ui/empty-state"
 import { MediaSummary } from "@/ui/media-summary"
 import { SearchInput } from "@/ui/search-input"
 import { Sheet } from "@/ui/sheet"
-import { dismissSheet } from "@/ui/sheet-store"
+import { dismissSheetAndRun } from "@/ui/sheet-store"
 import { reportFailure } from "@/ui/toast"
 
 import { rankTracks, type TrackCandidate } from "../rank-tracks"
@@ -41,7 +41,7 @@ function CandidateRow({
       testID="track-picker-row"
       style={{ height: ROW_HEIGHT }}
       className="flex-row items-center gap-3 px-5 active:opacity-60"
-      onPress={() => reportFailure(dismissSheet().then(() => onSelect(track)))}
+      onPress={() => reportFailure(dismissSheetAndRun(() => onSelect(track)))}
     >
       <MediaSummary
         artwork={<TrackArtwork track={track} size={48} />}
