@@ -59,6 +59,7 @@ export function CatalogResults(props: SearchViewProps): ReactElement {
       lyrics={isFallback ? filterLyrics(favorites, query) : results}
       caption={getCaption()}
       isLoading={data?.query !== typedQuery || hasNextPage}
+      isOutdated={search.isPlaceholderData}
       failure={hasFooterFailure ? null : getQueryFailure(search)}
       emptyState={<NoResultsState {...props} />}
       footer={renderFooter()}

@@ -24,6 +24,8 @@ interface ResultListProps extends SearchViewProps {
   caption?: string
   /** Selects the skeleton instead of `emptyState` while `lyrics` is empty. */
   isLoading: boolean
+  /** Dims `lyrics`, which belong to the previous query. */
+  isOutdated?: boolean
   failure: RequestFailure | null
   emptyState: ReactElement
   footer?: ReactElement | null
@@ -37,6 +39,7 @@ export function ResultList({
   lyrics,
   caption,
   isLoading,
+  isOutdated,
   failure,
   emptyState,
   footer,
@@ -71,7 +74,7 @@ export function ResultList({
       <LegendList
         key={rowHeight}
         testID="result-list"
-        style={{ flex: 1 }}
+        style={{ flex: 1, opacity: isOutdated ? 0.5 : 1 }}
         data={lyrics}
         extraData={trackId}
         keyExtractor={(lyric) => lyric.remoteId}

@@ -30,7 +30,7 @@ function SignedInGroup({ session }: { session: Session }): ReactElement {
       message: t("online.account.signOutMessage"),
       confirmLabel: t("online.account.signOut"),
     })
-    if (isConfirmed) reportFailure(signOut(services))
+    if (isConfirmed) await signOut(services)
   }
 
   async function confirmDeletion(): Promise<void> {
@@ -62,13 +62,13 @@ function SignedInGroup({ session }: { session: Session }): ReactElement {
       />
       <SettingsRow
         label={t("online.account.signOut")}
-        onPress={deletion.isPending ? undefined : confirmSignOut}
+        onPress={deletion.isPending ? undefined : () => reportFailure(confirmSignOut())}
       />
       <SettingsRow
         isDestructive
         label={t("online.account.deleteData")}
         value={deletion.isPending ? t("online.account.deleting") : undefined}
-        onPress={deletion.isPending ? undefined : confirmDeletion}
+        onPress={deletion.isPending ? undefined : () => void confirmDeletion()}
       />
     </SettingsGroup>
   )

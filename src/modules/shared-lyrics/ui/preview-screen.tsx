@@ -33,8 +33,8 @@ function Preview({ session, target }: { session: Session; target: PreviewTarget 
   return (
     <View className="flex-1 pt-safe pb-safe">
       <LinearGradient
-        colors={[backdropColor, setAlpha(backdropColor, 0)]}
-        locations={[0, 0.6]}
+        colors={[setAlpha(backdropColor, 0.8), setAlpha(backdropColor, 0)]}
+        locations={[0, 0.85]}
         style={StyleSheet.absoluteFill}
       />
       <View className="h-14 flex-row items-center px-3">
