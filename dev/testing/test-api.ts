@@ -4,7 +4,7 @@ import { createSyncFn } from "synckit"
 import { signIn } from "@/modules/account/session"
 
 /** Blocks until the worker answers, so a response never depends on the speed of the machine. */
-const runCommand = createSyncFn(resolvePath("dev/testing/api-worker.mjs"))
+const runCommand = createSyncFn(resolvePath("dev/testing/api-worker.mjs"), { timeout: 120_000 })
 
 /** Connects `services` to a new in-memory server with the production routes and the seed lyrics. */
 export function connectTestApi(services) {

@@ -1,4 +1,5 @@
 import { closeSheet, getDialog, openTab, playTrack, pressButton } from "../support/app"
+import { chooseAction, openSampleEditor } from "../support/editor"
 import {
   answerLoginPage,
   clearFault,
@@ -26,7 +27,7 @@ function selectFilter(page, label) {
 }
 
 defineMainScreens("search", async ({ page, capture, strings }) => {
-  const { online, common } = strings
+  const { online } = strings
   await openTab(page, "search")
   await capture("search-signed-out")
   await signIn(page, "Aoi", online.signIn.apple)
@@ -107,3 +108,26 @@ defineScreens("search states", async ({ page, capture, strings }) => {
   await row.getByRole("switch").click()
   await capture("search-error-with-favorites")
 })
+
+defineScreens(
+  "publish",
+  async ({ page, capture, strings }) => {
+    const { online, editor } = strings
+    await openSampleEditor(page, strings)
+    await pressButton(page, editor.menu.open)
+    await chooseAction(page, editor.menu.publish)
+    await getDialog(page).getByText(online.publish.signInFirst).waitFor()
+    await capture("publish-signed-out")
+    await signIn(page, "Aoi", online.signIn.google)
+    const artistInput = getDialog(page).getByRole("textbox", { name: online.publish.fields.artist })
+    await artistInput.waitFor()
+    await capture("publish")
+
+    await setFault({ kind: "unavailable" })
+    await chooseAction(page, online.publish.action)
+    await getDialog(page).getByText(online.errors.server).waitFor()
+    await artistInput.fill("")
+    await capture("publish-errors")
+  },
+  ["light", "japanese", "small"]
+)
