@@ -21,7 +21,9 @@ export function withAuthReturnLink(
     ...config,
     ios: {
       ...config.ios,
-      // ASWebAuthenticationSession verifies an https callback through webcredentials.
+      // ASWebAuthenticationSession accepts an https callback from iOS 17.4, and verifies it through
+      // webcredentials.
+      deploymentTarget: "17.4",
       associatedDomains: [`applinks:${hostname}`, `webcredentials:${hostname}`],
     },
     android: {
