@@ -1,10 +1,10 @@
+import { DEFAULT_AUTH_RETURN_URL } from "../src/services/server-config"
 import { startDevApi } from "./api/start-dev-api"
 import { spawnExpo } from "./expo-cli"
 
 const API_PORT = 8080
 const METRO_PORT = 8081
 const PREVIEW_PORT = 8082
-const PHONE_RETURN_URL = "utaori://sign-in"
 
 const host = process.env.DEV_HOST ?? "127.0.0.1"
 const previewUrl = `http://localhost:${PREVIEW_PORT}`
@@ -14,12 +14,12 @@ const api = await startDevApi({
   port: API_PORT,
   databaseUrl: process.env.DATABASE_URL,
   appReturnUrls: [
-    PHONE_RETURN_URL,
+    DEFAULT_AUTH_RETURN_URL,
     `${previewUrl}/sign-in`,
     `http://127.0.0.1:${PREVIEW_PORT}/sign-in`,
   ],
 })
-const env = { EXPO_PUBLIC_API_URL: api.url, EXPO_PUBLIC_AUTH_RETURN_URL: PHONE_RETURN_URL }
+const env = { EXPO_PUBLIC_API_URL: api.url, EXPO_PUBLIC_AUTH_RETURN_URL: DEFAULT_AUTH_RETURN_URL }
 const expoProcesses = [
   ["start", "--dev-client", "--port", String(METRO_PORT)],
   ["start", "--port", String(PREVIEW_PORT), "./dev"],

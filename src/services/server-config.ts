@@ -1,4 +1,4 @@
-const DEFAULT_AUTH_RETURN_URL = "utaori://sign-in"
+export const DEFAULT_AUTH_RETURN_URL = "utaori://sign-in"
 
 export interface ServerConfig {
   /** Has no trailing slash. */

@@ -17,6 +17,7 @@ import { ResultRow, useResultRowHeight } from "./result-row"
 const KEYBOARD_PROPS = {
   keyboardShouldPersistTaps: "handled",
   keyboardDismissMode: "on-drag",
+  automaticallyAdjustKeyboardInsets: true,
 } satisfies ScrollViewProps
 
 interface ResultListProps extends SearchViewProps {
