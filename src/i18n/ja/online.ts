@@ -98,7 +98,7 @@ export const online = {
     fields: { title: "曲名", artist: "アーティスト" },
     required: { title: "曲名を入力してください。", artist: "アーティスト名を入力してください。" },
     tooLong: "{{maxLength}}文字以内で入力してください。",
-    note: "@{{handle}} の投稿として、ログインした人なら誰でも検索できます。音声はアップロードされません。",
+    note: "@{{handle}} の投稿として、すべてのユーザーに公開されます。音声は送信されません。",
     action: "公開",
     published: "歌詞を公開しました",
     publishedHint: "検索の「自分の投稿」で確認できます。",

@@ -15,7 +15,7 @@ import { LyricStats } from "./lyric-stats"
 import { SubmitButtons } from "./submit-buttons"
 
 const FIELD_NAMES = ["title", "artist"] as const
-const EXCERPT_LINE_COUNT = 3
+const EXCERPT_LINE_COUNT = 2
 
 interface PublishFormProps {
   session: Session
@@ -54,22 +54,11 @@ export function PublishForm({
 
   return (
     <>
-      {FIELD_NAMES.map((name) => (
-        <TextField
-          key={name}
-          label={t(`online.publish.fields.${name}`)}
-          value={fields[name]}
-          errorMessage={getFieldError(name)}
-          returnKeyType="done"
-          autoCorrect={false}
-          onChangeText={(text) => onChange({ ...fields, [name]: text })}
-        />
-      ))}
       <View className="gap-2 rounded-xl border border-border p-3">
         <LyricStats lines={textLines} />
         <View>
           {textLines.slice(0, EXCERPT_LINE_COUNT).map((line, lineIndex) => (
-            <Text key={lineIndex} numberOfLines={1} className="text-sm leading-6 font-medium">
+            <Text key={lineIndex} numberOfLines={1} className="text-sm font-medium">
               {line.text}
             </Text>
           ))}
@@ -81,6 +70,18 @@ export function PublishForm({
       <Text className="text-sm text-muted">
         {t("online.publish.note", { handle: session.handle })}
       </Text>
+      {/* The fields come last, so that the buttons stay with them above the keyboard. */}
+      {FIELD_NAMES.map((name) => (
+        <TextField
+          key={name}
+          label={t(`online.publish.fields.${name}`)}
+          value={fields[name]}
+          errorMessage={getFieldError(name)}
+          returnKeyType="done"
+          autoCorrect={false}
+          onChangeText={(text) => onChange({ ...fields, [name]: text })}
+        />
+      ))}
       <SubmitButtons label={t("online.publish.action")} request={request} onSubmit={submitForm} />
     </>
   )

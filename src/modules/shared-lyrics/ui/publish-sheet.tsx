@@ -59,7 +59,7 @@ export function PublishSheet({ document }: { document: LyricDocument }): ReactEl
 
   return (
     <Sheet title={t("online.publish.title")} isDismissible={editedFields === null}>
-      <View className="gap-4">{renderContent()}</View>
+      <View className="gap-3">{renderContent()}</View>
     </Sheet>
   )
 }

@@ -74,7 +74,7 @@ export function ReportSheet({ remoteId }: { remoteId: string }): ReactElement {
           maxLength={MAX_REPORT_COMMENT_LENGTH}
           multiline
           textAlignVertical="top"
-          className="h-22 py-3"
+          className="h-19 py-3"
           onChangeText={setComment}
         />
         {session ? (
