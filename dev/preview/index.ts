@@ -9,6 +9,7 @@ import { maybeCompleteAuthSession } from "expo-web-browser"
 import { registerApp } from "@/register-app"
 
 import { loadFonts } from "./fonts"
+import { ignoreNativeListPropErrors } from "./native-list-props"
 import { createPreviewServices } from "./preview-services"
 import { enableScopedThemes } from "./scoped-themes"
 
@@ -18,5 +19,6 @@ const isSignInPopup = maybeCompleteAuthSession().type === "success"
 if (!isSignInPopup)
   void Promise.all([createPreviewServices(), loadFonts()]).then(([services]) => {
     enableScopedThemes()
+    ignoreNativeListPropErrors()
     registerApp(services)
   })
