@@ -1,4 +1,12 @@
-import type { ViewProps } from "react-native"
+import { useEffect } from "react"
+import { AccessibilityInfo, type ViewProps } from "react-native"
+
+/** Announces each new `message`. Phones do not announce role="alert", and iOS has no live regions. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message)
+  }, [message])
+}
 
 /** Returns the props that let a screen reader step a value up and down. */
 export function getAdjustableProps(

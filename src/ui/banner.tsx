@@ -3,6 +3,7 @@ import type { IconSvgElement } from "@hugeicons/react-native"
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 
+import { useAnnouncement } from "./accessibility"
 import { Icon } from "./icon"
 import { Text } from "./text"
 
@@ -14,6 +15,8 @@ interface BannerProps {
 }
 
 export function Banner({ message, icon = Alert02Icon, children }: BannerProps): ReactElement {
+  useAnnouncement(message)
+
   return (
     <View
       role="alert"

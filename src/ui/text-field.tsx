@@ -4,6 +4,7 @@ import { TextField as FieldContainer } from "heroui-native/text-field"
 import type { ComponentProps, ReactElement } from "react"
 import { useUniwind } from "uniwind"
 
+import { useAnnouncement } from "./accessibility"
 import { Text } from "./text"
 
 type TextFieldProps = ComponentProps<typeof Input> & {
@@ -14,6 +15,7 @@ type TextFieldProps = ComponentProps<typeof Input> & {
 
 export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
   const { theme } = useUniwind()
+  useAnnouncement(errorMessage)
 
   return (
     <FieldContainer isInvalid={errorMessage !== undefined}>
@@ -21,9 +23,7 @@ export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps
         {label}
       </Text>
       <Input variant="secondary" aria-label={label} keyboardAppearance={theme} {...inputProps} />
-      <FieldError role="alert" aria-live="polite">
-        {errorMessage}
-      </FieldError>
+      <FieldError role="alert">{errorMessage}</FieldError>
     </FieldContainer>
   )
 }

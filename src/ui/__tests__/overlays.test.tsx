@@ -1,7 +1,8 @@
 import { act, screen } from "@testing-library/react-native"
-import { Keyboard } from "react-native"
+import { AccessibilityInfo, Keyboard } from "react-native"
 
 import { advanceTime, launchApp, press } from "../../../dev/testing/render-app"
+import { Banner } from "../banner"
 import { MenuRow } from "../menu-row"
 import { Sheet } from "../sheet"
 import { openSheetRef, showSheet } from "../sheet-store"
@@ -57,6 +58,16 @@ describe("Android's back button on a sheet that is not dismissible", () => {
 
     expect(screen.queryByText("Form")).toBeNull()
   })
+})
+
+it("announces a banner to screen readers", async () => {
+  await launchWithSheet(
+    <Sheet>
+      <Banner message="Sign-in failed" />
+    </Sheet>
+  )
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Sign-in failed")
 })
 
 it("hides the keyboard when it shows an error toast", async () => {
