@@ -1,11 +1,6 @@
 import { screen } from "@testing-library/react-native"
 
-import {
-  advanceTime,
-  createPhoneServices,
-  launchApp,
-  press,
-} from "../../../../dev/testing/render-app"
+import { createPhoneServices, launchApp, press } from "../../../../dev/testing/render-app"
 
 it("keeps the UI language after a restart", async () => {
   const services = await launchApp(createPhoneServices(), "/settings")

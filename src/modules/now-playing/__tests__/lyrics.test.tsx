@@ -30,6 +30,10 @@ async function doubleTap(name) {
   await fireEvent.press(screen.getByRole("button", { name }))
 }
 
+function getLyricScrollView() {
+  return screen.getByTestId("lyric-pane").queryAll(({ type }) => type === "RCTScrollView")[0]
+}
+
 async function openSyncScreen() {
   await press("Song menu")
   await press("Fine-tune sync")
@@ -163,7 +167,7 @@ describe("while the pane scrolls to the current line", () => {
     await launchPlayer(services, ["a"])
 
     await touchLine("white sail", { hasPress: false })
-    await fireEvent(screen.getByRole("button", { name: "white sail" }), "scrollBeginDrag")
+    await fireEvent(getLyricScrollView(), "scrollBeginDrag")
     await touchLine("white sail", { hasPress: false })
 
     expect(services.audioEngine.playlist.positionMs).toBe(0)
@@ -202,10 +206,10 @@ describe("a long song", () => {
   )
 
   async function dragTo(y) {
-    const line = screen.getByLabelText("line 0")
-    await fireEvent(line, "scrollBeginDrag")
-    await fireEvent(line, "scrollEndDrag")
-    await fireEvent.scroll(line, { nativeEvent: { contentOffset: { y } } })
+    const scrollView = getLyricScrollView()
+    await fireEvent(scrollView, "scrollBeginDrag")
+    await fireEvent(scrollView, "scrollEndDrag")
+    await fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y } } })
   }
 
   beforeEach(async () => launchPlayer(await createServices(lyricText), ["a"]))
