@@ -30,6 +30,7 @@
       --accent: #2563eb;
       --danger: #dc2626;
       --segment: #ffffff;
+      --overlay-shadow: 0 0 0 1px rgba(0, 0, 0, 0.08), 0 8px 28px 0 rgba(0, 0, 0, 0.16);
       --border: #e4e4e7;
       --surface-shadow: 0 0 0 1px rgba(0, 0, 0, 0.06), 0 2px 6px 0 rgba(0, 0, 0, 0.04);
     }
@@ -46,6 +47,7 @@
       --accent: #3b82f6;
       --danger: #ef4444;
       --segment: #ffffff2e;
+      --overlay-shadow: 0 0 0 1px rgba(255, 255, 255, 0.12), 0 8px 28px 0 rgba(0, 0, 0, 0.4);
       --border: #27272a;
       --surface-shadow: 0 0 0 1px rgba(255, 255, 255, 0.04);
     }

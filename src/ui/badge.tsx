@@ -9,9 +9,12 @@ const getBadgeClasses = tv({
   variants: {
     color: {
       default: { container: "bg-default", text: "text-muted" },
-      accent: { container: "bg-accent-soft", text: "text-accent-soft-foreground" },
-      success: { container: "bg-success-soft", text: "text-success-soft-foreground" },
-      warning: { container: "bg-warning-soft", text: "text-warning-soft-foreground" },
+      accent: {
+        container: "bg-accent-soft",
+        text: "text-accent-soft-foreground dark:text-blue-300",
+      },
+      success: { container: "bg-success-soft", text: "text-green-800 dark:text-green-300" },
+      warning: { container: "bg-warning-soft", text: "text-amber-800 dark:text-amber-300" },
     },
   },
   defaultVariants: { color: "default" },

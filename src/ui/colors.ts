@@ -14,6 +14,18 @@ export const VOICE_COLORS: Record<Voice, string> = {
   4: "#8cf0b8",
 }
 
+const PLACEHOLDER_COLORS = [
+  ["#60a5fa", "#4338ca"],
+  ["#a78bfa", "#6d28d9"],
+  ["#f472b6", "#9d174d"],
+  ["#fb923c", "#be123c"],
+  ["#2dd4bf", "#0e7490"],
+  ["#38bdf8", "#1d4ed8"],
+  ["#e879f9", "#5b21b6"],
+  ["#34d399", "#115e59"],
+  ["#94a3b8", "#334155"],
+] as const
+
 const MAX_BACKDROP_LUMINANCE = 0.05
 
 export function setAlpha(color: string, alpha: number): string {
@@ -22,10 +34,9 @@ export function setAlpha(color: string, alpha: number): string {
 
 /** Returns the same two colors for every track with this `title`. */
 export function getPlaceholderColors(title: string): ColorPair {
-  let hue = 0
-  for (let index = 0; index < title.length; index++)
-    hue = (hue * 31 + title.charCodeAt(index)) % 360
-  return [colord({ h: hue, s: 62, l: 56 }).toHex(), colord({ h: hue + 40, s: 68, l: 36 }).toHex()]
+  let hash = 0
+  for (const character of title) hash = (hash * 31 + character.charCodeAt(0)) % 65_521
+  return PLACEHOLDER_COLORS[hash % PLACEHOLDER_COLORS.length] ?? PLACEHOLDER_COLORS[0]
 }
 
 /** Darkens `color` until white and the voice colors are legible on it. */
