@@ -1,3 +1,5 @@
+import { z } from "zod"
+
 import {
   readRecord,
   readRecords,
@@ -27,7 +29,8 @@ export function readTrack(storage: KeyValueStorage, trackId: string): Promise<Tr
 }
 
 export function readTracks(storage: KeyValueStorage): Promise<RecordList<Track>> {
-  return readRecords(storage, TRACK_KEY_PREFIX, trackSchema)
+  // Validation is most of the time that a large library takes to load.
+  return readRecords(storage, TRACK_KEY_PREFIX, z.compile(trackSchema))
 }
 
 export function writeTrack(storage: KeyValueStorage, track: Track): Promise<void> {

@@ -1,8 +1,15 @@
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react"
+import {
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react"
 import { type NativeScrollEvent, type NativeSyntheticEvent, View } from "react-native"
 import Animated from "react-native-reanimated"
 
-import { RowGeometry } from "./row-geometry"
+import { RowGeometry, WINDOW_RADIUS } from "./row-geometry"
 import { useSpringScroll } from "./use-spring-scroll"
 
 const RESUME_DELAY_MS = 3000
@@ -46,7 +53,12 @@ export function FollowingScrollView({
   if (isFollowing && centerIndex !== focusedIndex) setCenterIndex(focusedIndex)
 
   const padding = focusedIndex < 0 ? EDGE_PADDING : viewportHeight / 2
-  const { startIndex, endIndex, heightAbove, heightBelow } = geometry.getWindow(centerIndex)
+  // The first commit has few rows, so that a song opens sooner.
+  const rowCountBelow = useDeferredValue(WINDOW_RADIUS, WINDOW_STEP)
+  const { startIndex, endIndex, heightAbove, heightBelow } = geometry.getWindow(
+    centerIndex,
+    rowCountBelow
+  )
 
   function getTopAlignedOffset(rowIndex: number): number {
     return padding + geometry.getTopY(rowIndex) - EDGE_PADDING

@@ -1,7 +1,7 @@
 import type { LyricLine } from "@utaori/lyrics"
 import { createTimeline, getFocusedRowIndex, getRowPhase } from "@utaori/lyrics/timeline"
 import { LinearGradient } from "expo-linear-gradient"
-import { type ReactElement, useMemo, useState } from "react"
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react"
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native"
 import type { DerivedValue } from "react-native-reanimated"
 
@@ -43,6 +43,8 @@ export function LyricPane({
     (row) => row.kind === "line" && row.lineIndex === selectedWord?.lineIndex
   )
   const [viewportHeight, setViewportHeight] = useState(0)
+  const isReady = viewportHeight > 0 && phaseTimeMs !== null
+  const hasOpened = useDeferredValue(isReady)
   const [topColor, bottomColor] = backgroundColors
   const fadeHeight = Math.min(MAX_FADE_HEIGHT, viewportHeight / 6)
 
@@ -65,7 +67,8 @@ export function LyricPane({
         phase={phase}
         // The fill of the next lines is mounted early, so that it starts on the exact frame.
         hasFill={
-          phase === "active" || (rowIndex >= focusedIndex - 1 && rowIndex <= focusedIndex + 2)
+          phase === "active" ||
+          (hasOpened && rowIndex >= focusedIndex - 1 && rowIndex <= focusedIndex + 2)
         }
         displayTimeMs={displayTimeMs}
         appearance={appearance}
@@ -84,7 +87,7 @@ export function LyricPane({
   return (
     <View testID="lyric-pane" className="flex-1 overflow-hidden" onLayout={handleLayout}>
       <LinearGradient colors={backgroundColors} style={StyleSheet.absoluteFill} />
-      {viewportHeight > 0 && phaseTimeMs !== null && (
+      {isReady && (
         <FollowingScrollView
           key={rows.length}
           rowCount={rows.length}

@@ -8,7 +8,7 @@ export interface RowWindow {
 }
 
 /** Rows mounted on each side of the center. They cover half of a tall phone at the smallest size. */
-const WINDOW_RADIUS = 12
+export const WINDOW_RADIUS = 12
 const ESTIMATED_ROW_HEIGHT = 80
 
 /** Computes row positions from measured heights, with an estimate for rows never mounted. */
@@ -40,9 +40,9 @@ export class RowGeometry {
     return this.heights.length - 1
   }
 
-  getWindow(centerIndex: number): RowWindow {
+  getWindow(centerIndex: number, rowCountBelow: number): RowWindow {
     const startIndex = Math.max(0, centerIndex - WINDOW_RADIUS)
-    const endIndex = Math.min(this.heights.length, centerIndex + WINDOW_RADIUS + 1)
+    const endIndex = Math.min(this.heights.length, centerIndex + rowCountBelow + 1)
     return {
       startIndex,
       endIndex,
