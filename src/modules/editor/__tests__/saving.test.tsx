@@ -5,7 +5,8 @@ import { readLyric } from "@/modules/lyrics/repository"
 import { getTrackDataKey } from "@/modules/tracks/repository"
 
 import { advanceTime, createPhoneServices, press } from "../../../../dev/testing/render-app"
-import { readDraft } from "../draft/repository"
+import { seedTrack } from "../../../../dev/testing/seed"
+import { readDraft, writeDraftBase } from "../draft/repository"
 import {
   getWordStartsMs,
   launchEditor,
@@ -78,6 +79,29 @@ it("restores typed text after the app is killed", async () => {
   await relaunchEditor(services)
 
   expect(screen.getByLabelText("Lyrics")).toHaveDisplayValue("red kite")
+})
+
+describe("text that was typed before the track had lyrics", () => {
+  beforeEach(async () => {
+    const services = createPhoneServices()
+    await seedTrack(services, TRACK_ID, { lyricText: "red kite" })
+    await writeDraftBase(services.storage, TRACK_ID, { kind: "text", text: "blue sea" })
+    await relaunchEditor(services)
+  })
+
+  it("can be continued", async () => {
+    await press("Continue draft")
+
+    expect(screen.getByLabelText("Lyrics")).toHaveDisplayValue("blue sea")
+  })
+
+  it("can be discarded to edit the track's lyrics", async () => {
+    await press("Discard draft")
+    await press("Discard")
+    await layOutLines()
+
+    expect(screen.getByRole("button", { name: "TAP: red" })).toBeOnTheScreen()
+  })
 })
 
 it("keeps the draft after a failed save, and saves on retry", async () => {

@@ -8,13 +8,13 @@ import { ActionButton } from "@/ui/action-button"
 import { requestConfirmation } from "@/ui/confirmation"
 import { EmptyState } from "@/ui/empty-state"
 
-import type { TimingDraft } from "../draft/repository"
+import type { Draft } from "../draft/repository"
 import { EditorHeader } from "./editor-frame"
 
 interface DraftPromptProps {
   /** Null if the stored draft is unreadable. */
-  draft: TimingDraft | null
-  onContinue: (draft: TimingDraft) => void
+  draft: Draft | null
+  onContinue: (draft: Draft) => void
   onDiscard: () => void
 }
 
@@ -24,8 +24,8 @@ export function DraftPrompt({ draft, onContinue, onDiscard }: DraftPromptProps):
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t("editor.draft.discardTitle"),
-      message: t("editor.leave.message"),
-      confirmLabel: t("editor.leave.discard"),
+      message: t("common.discardChanges.message"),
+      confirmLabel: t("common.discardChanges.discard"),
       isDestructive: true,
     })
     if (isConfirmed) onDiscard()

@@ -35,7 +35,7 @@ function TrackEditor({ track }: { track: Track }): ReactElement {
   const lyricQuery = useActiveLyric(track)
   const draftQuery = useStoredDraft(track.id)
   const [draftWriter] = useState(() => new DraftWriter(storage, track.id))
-  const [isDraftDiscarded, setIsDraftDiscarded] = useState(false)
+  const [draftChoice, setDraftChoice] = useState<"continue" | "discard" | null>(null)
   const [chosenSource, setChosenSource] = useState<EditorSource | null>(null)
   useEditorPlayback(track.id)
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
@@ -43,31 +43,36 @@ function TrackEditor({ track }: { track: Track }): ReactElement {
   if (lyricQuery.isPending || draftQuery.isPending) return <LoadingView />
   const { data: lyric } = lyricQuery
   const { data: draft } = draftQuery
-  const timingDraft = draft?.kind === "lines" ? draft : null
+  const savedSource = lyric?.lines.length ? { ...lyric, origin: "saved" as const } : null
+  const draftText = draft?.kind === "text" && draftChoice !== "discard" ? draft.text : ""
+  // Editing saved lyrics replaces the draft, also one that was typed before the track had lyrics.
+  const hasDraftToOffer =
+    draft?.kind === "lines" || (savedSource !== null && draftText.trim() !== "")
 
-  if ((timingDraft || draftQuery.isError) && !isDraftDiscarded && !chosenSource) {
+  if ((hasDraftToOffer || draftQuery.isError) && !draftChoice && !chosenSource) {
     return (
       <DraftPrompt
-        draft={timingDraft}
+        draft={draft ?? null}
         onContinue={(continuedDraft) => {
+          setDraftChoice("continue")
+          if (continuedDraft.kind === "text") return
           draftWriter.startPage(continuedDraft.pageCount)
           setChosenSource({ ...continuedDraft, origin: "draft" })
         }}
         onDiscard={() => {
           void draftWriter.discardDraft()
-          setIsDraftDiscarded(true)
+          setDraftChoice("discard")
         }}
       />
     )
   }
 
-  const source =
-    chosenSource ?? (lyric?.lines.length ? { ...lyric, origin: "saved" as const } : null)
+  const source = chosenSource ?? (draftChoice === "continue" ? null : savedSource)
   if (source) return <TimingViewLoader track={track} source={source} draftWriter={draftWriter} />
   return (
     <TypeLyricsView
       track={track}
-      initialText={draft?.kind === "text" ? draft.text : ""}
+      initialText={draftText}
       draftWriter={draftWriter}
       onSubmit={(document) => setChosenSource({ ...document, origin: "typed" })}
     />
