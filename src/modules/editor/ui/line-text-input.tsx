@@ -29,6 +29,7 @@ export function LineTextInput({ session }: SessionProps): ReactElement {
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
         autoCorrect={false}
+        keyboardAppearance="dark"
         aria-label={t("editor.line.text")}
         placeholder={t("editor.line.text")}
         placeholderTextColorClassName="accent-foreground/55"

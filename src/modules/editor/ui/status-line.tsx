@@ -6,6 +6,7 @@ import { cn } from "tailwind-variants"
 import { useStore } from "zustand"
 
 import { useIsPlaying } from "@/modules/playback/store"
+import { useAnnouncement } from "@/ui/accessibility"
 import { Pill } from "@/ui/pill"
 import { Text } from "@/ui/text"
 
@@ -35,12 +36,12 @@ export function StatusLine({ session }: SessionProps): ReactElement {
     notice?.kind === "refused"
       ? t("editor.notices.refused", { time: formatTagTime(notice.previousTimeMs) })
       : t(notice ? "editor.notices.overtaken" : `editor.hints.${hint}`)
+  useAnnouncement(notice ? message : undefined)
 
   return (
     <View className="h-12 flex-row items-center gap-2 px-4 pt-1">
       <Text
         role={notice ? "alert" : undefined}
-        aria-live={notice ? "polite" : "off"}
         numberOfLines={2}
         maxFontSizeMultiplier={1.2}
         className={cn("flex-1 text-xs", notice ? "font-semibold text-warning" : "text-muted")}

@@ -79,6 +79,7 @@ export function TypeLyricsView({
             placeholder={t("editor.type.placeholder")}
             placeholderTextColorClassName="accent-foreground/55"
             autoCorrect={false}
+            keyboardAppearance="dark"
             textAlignVertical="top"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             className="flex-1 px-5 py-4 font-sans text-lg text-foreground"
