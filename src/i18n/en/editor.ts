@@ -110,12 +110,6 @@ export const editor = {
       lineTooLong: "A line is longer than 2,000 characters. Break it into shorter lines.",
     },
   },
-  leave: {
-    title: "Discard your changes?",
-    message: "Everything since your last save will be lost.",
-    discard: "Discard",
-    keepEditing: "Keep editing",
-  },
   draft: {
     title: "Pick up where you left off",
     message: "You were editing these lyrics when the app closed. Your changes were kept.",

@@ -105,12 +105,6 @@ export const editor = {
       lineTooLong: "2,000文字を超える行があります。改行して短くしてください。",
     },
   },
-  leave: {
-    title: "変更を破棄しますか？",
-    message: "保存していない変更はすべて失われます。",
-    discard: "破棄",
-    keepEditing: "編集を続ける",
-  },
   draft: {
     title: "前回の続きから再開",
     message: "この曲の歌詞に、保存していない変更があります。",

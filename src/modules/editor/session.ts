@@ -1,4 +1,4 @@
-import { type Analyzer, JapaneseAssetError } from "@utaori/japanese"
+import type { Analyzer } from "@utaori/japanese"
 import type { LyricDocument, LyricLine } from "@utaori/lyrics"
 import {
   createHistory,
@@ -13,6 +13,7 @@ import {
 } from "@utaori/lyrics/edit"
 import { createStore, type StoreApi } from "zustand"
 
+import { catchAssetError } from "@/modules/dictionary/catch-asset-error"
 import type { Player } from "@/modules/playback/player"
 import type { Track } from "@/modules/tracks/schema"
 
@@ -68,14 +69,8 @@ export interface EditorSource {
 /** A line that reaches a damaged range of the lexicon stays one unit, which the user can split. */
 export function createTokenizer(analyzer: Analyzer | null | undefined): Tokenizer | undefined {
   if (!analyzer) return undefined
-  return (text) => {
-    try {
-      return analyzer.analyzeLine(text)
-    } catch (error) {
-      if (error instanceof JapaneseAssetError) return [{ startOffset: 0, reading: text }]
-      throw error
-    }
-  }
+  return (text) =>
+    catchAssetError(() => analyzer.analyzeLine(text)) ?? [{ startOffset: 0, reading: text }]
 }
 
 /** Returns the first untimed word or, in a finished song, the line that is sung at `playheadMs`. */

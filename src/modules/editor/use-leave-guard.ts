@@ -1,9 +1,7 @@
 import { router, usePreventRemove } from "expo-router"
 import { useState } from "react"
-import { useTranslation } from "react-i18next"
-import { Keyboard } from "react-native"
 
-import { requestConfirmation } from "@/ui/confirmation"
+import { confirmDiscardChanges } from "@/ui/confirmation"
 
 import type { DraftWriter } from "./draft/draft-writer"
 
@@ -17,21 +15,12 @@ export function closeEditor(): void {
  * swipe. Returns a function that closes the editor without asking.
  */
 export function useLeaveGuard(hasUnsavedChanges: boolean, draftWriter: DraftWriter): () => void {
-  const { t } = useTranslation()
   const [isLeaving, setIsLeaving] = useState(false)
 
   const disablePrevention = usePreventRemove(
     hasUnsavedChanges && !isLeaving,
     async ({ repeat }) => {
-      Keyboard.dismiss()
-      const isConfirmed = await requestConfirmation({
-        title: t("editor.leave.title"),
-        message: t("editor.leave.message"),
-        confirmLabel: t("editor.leave.discard"),
-        cancelLabel: t("editor.leave.keepEditing"),
-        isDestructive: true,
-      })
-      if (!isConfirmed) return
+      if (!(await confirmDiscardChanges())) return
       await draftWriter.discardDraft()
       setIsLeaving(true)
       repeat()

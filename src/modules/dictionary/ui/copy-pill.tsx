@@ -17,7 +17,7 @@ interface CopyPillProps {
   isIconOnly?: boolean
 }
 
-/** Confirms in place, because on Android a toast would be behind the sheet. */
+/** Confirms in place, because a toast would cover part of the sheet. */
 export function CopyPill({ text, label, isIconOnly }: CopyPillProps): ReactElement {
   const { t } = useTranslation()
   const [isCopied, setIsCopied] = useState(false)

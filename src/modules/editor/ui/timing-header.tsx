@@ -2,7 +2,6 @@ import MoreHorizontalIcon from "@hugeicons/core-free-icons/MoreHorizontalIcon"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { ScopedVariables } from "uniwind"
 import { useStore } from "zustand"
 
 import { IconButton } from "@/ui/icon-button"
@@ -15,9 +14,6 @@ import { setMode } from "../actions/selection"
 import type { SessionProps } from "../session"
 import { EditorHeader } from "./editor-frame"
 import { EditorMenuSheet } from "./sheets/editor-menu-sheet"
-
-/** The theme's opaque gray would clash with the gradient. */
-const SEGMENT_VARIABLES = { "--color-segment": "#ffffff2e" }
 
 interface TimingHeaderProps extends SessionProps {
   canSave: boolean
@@ -37,16 +33,14 @@ export function TimingHeader({ session, canSave, onSave }: TimingHeaderProps): R
     <EditorHeader>
       <View className="flex-1">
         <View className="max-w-44">
-          <ScopedVariables variables={SEGMENT_VARIABLES}>
-            <SegmentedControl
-              options={[
-                { value: "line", label: t("editor.modes.line") },
-                { value: "word", label: t("editor.modes.word") },
-              ]}
-              value={mode}
-              onChange={(newMode) => setMode(session, newMode)}
-            />
-          </ScopedVariables>
+          <SegmentedControl
+            options={[
+              { value: "line", label: t("editor.modes.line") },
+              { value: "word", label: t("editor.modes.word") },
+            ]}
+            value={mode}
+            onChange={(newMode) => setMode(session, newMode)}
+          />
         </View>
       </View>
       <IconButton icon={MoreHorizontalIcon} label={t("editor.menu.open")} onPress={openMenu} />

@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { ActionButton } from "@/ui/action-button"
-import { dismissSheet } from "@/ui/sheet-store"
+import { dismissSheet, dismissSheetAndRun } from "@/ui/sheet-store"
 
 interface SheetActionsProps {
   label: string
@@ -13,14 +13,6 @@ interface SheetActionsProps {
 
 export function SheetActions({ label, isDisabled, onConfirm }: SheetActionsProps): ReactElement {
   const { t } = useTranslation()
-  // The sheet stays pressable while it closes.
-  const [isConfirmed, setIsConfirmed] = useState(false)
-
-  async function confirmAction(): Promise<void> {
-    setIsConfirmed(true)
-    await dismissSheet()
-    onConfirm()
-  }
 
   return (
     <View className="mt-6 flex-row gap-2">
@@ -33,8 +25,8 @@ export function SheetActions({ label, isDisabled, onConfirm }: SheetActionsProps
       <ActionButton
         label={label}
         className="flex-1"
-        isDisabled={isDisabled || isConfirmed}
-        onPress={confirmAction}
+        isDisabled={isDisabled}
+        onPress={() => dismissSheetAndRun(onConfirm)}
       />
     </View>
   )
