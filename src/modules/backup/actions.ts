@@ -1,7 +1,8 @@
 import { i18n } from "@/i18n/i18n"
 import { pickTextFiles } from "@/modules/lyrics/pick-text-files"
+import { isTrackBatchRunning } from "@/modules/tracks/actions"
 import type { Services } from "@/services/services"
-import { showErrorToast } from "@/ui/toast"
+import { showErrorToast, showToast } from "@/ui/toast"
 
 import { shareBackup } from "./create-backup"
 import { type Backup, openBackup } from "./open-backup"
@@ -39,6 +40,9 @@ export async function previewRestore({ storage }: Services, backup: Backup): Pro
 
 export async function pickBackupToRestore(services: Services): Promise<void> {
   if (useBackupStore.getState().activity) return
+  // An import and a restore each match against the library as it was at their start, so running
+  // both would add a song twice: once with its audio, and once with its lyrics.
+  if (isTrackBatchRunning()) return showToast(i18n.t("addMusic.busy"))
   const [file] = await pickTextFiles(services, { multiple: false })
   if (!file) return
 

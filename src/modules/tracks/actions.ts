@@ -130,9 +130,13 @@ export async function runTrackBatch<Result>(
   }
 }
 
+export function isTrackBatchRunning(): boolean {
+  return runningBatchCount > 0
+}
+
 /** Removes what an interrupted import or deletion left. An unreadable track keeps its resources. */
 export async function removeOrphans(services: Services): Promise<void> {
-  if (runningBatchCount === 0) await removeResources(services, () => runningBatchCount === 0)
+  if (!isTrackBatchRunning()) await removeResources(services, () => !isTrackBatchRunning())
 }
 
 /** Deletes the tracks with their lyrics and files, and stops at the first that fails. The sample is kept. */

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native"
 
+import { runTrackBatch } from "@/modules/tracks/actions"
 import { getTrack } from "@/modules/tracks/store"
 
 import { createPhoneServices, launchApp, press } from "../../../../dev/testing/render-app"
@@ -34,6 +35,15 @@ it("adds nothing when the preview is cancelled", async () => {
 
   expect(screen.queryByText("Restore this backup?")).toBeNull()
   expect(getTrack("kite")).toBeUndefined()
+})
+
+it("refuses a restore while music is being added", async () => {
+  const services = await launchSettings()
+
+  await runTrackBatch(services, () => pickBackup(services))
+
+  expect(screen.getByText("Wait until the current songs are added")).toBeOnTheScreen()
+  expect(screen.queryByText("Restore this backup?")).toBeNull()
 })
 
 it("finds nothing to add in the phone's own backup", async () => {
