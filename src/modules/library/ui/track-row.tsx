@@ -106,7 +106,8 @@ export function TrackRow({
           testID="track-row"
           role={isSelecting ? "checkbox" : "button"}
           aria-checked={isSelected}
-          accessibilityActions={hasGestures ? gestureActions : undefined}
+          // Android ignores a change to undefined, so a recycled row would keep its actions.
+          accessibilityActions={hasGestures ? gestureActions : []}
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === "delete" ? void deleteTrack() : toggleTrack()
           }
