@@ -5,6 +5,7 @@ import { RecordTooLargeError } from "@/lib/record-storage"
 import type { TrackWriter } from "@/modules/tracks/actions"
 import type { Track } from "@/modules/tracks/schema"
 import { getTrack } from "@/modules/tracks/store"
+import { getFallbackTitle, MAX_TAG_LENGTH, normalizeTagText } from "@/modules/tracks/tags"
 import { FileTooLargeError, readFileBytes } from "@/services/file-store"
 import type { Services } from "@/services/services"
 
@@ -23,9 +24,6 @@ interface ImportFailure {
   ok: false
   error: { code: ImportErrorCode }
 }
-
-const MAX_TAG_LENGTH = 300
-const FILE_EXTENSION_PATTERN = /\.[^.]+$/
 
 function createFailure(code: ImportErrorCode): ImportFailure {
   return { ok: false, error: { code } }
@@ -50,10 +48,9 @@ export async function readLyricFile(
 function getMissingTags(track: Track, document: LyricDocument): Partial<Track> {
   if (track.artist !== "") return {}
   const [title, artist, album] = [document.title, document.artist, document.album].map((tag) =>
-    tag && tag.length <= MAX_TAG_LENGTH ? tag.normalize() : undefined
+    tag && tag.length <= MAX_TAG_LENGTH ? normalizeTagText(tag) : undefined
   )
-  const fileStem = track.originalFileName.replace(FILE_EXTENSION_PATTERN, "")
-  const hasFallbackTitle = track.title.normalize().trim() === fileStem.normalize().trim()
+  const hasFallbackTitle = track.title === getFallbackTitle(track.originalFileName)
   return {
     ...(title && hasFallbackTitle && { title }),
     ...(artist && { artist }),

@@ -6,7 +6,7 @@ import { z } from "zod"
 
 import type { ParsedLyricFile } from "@/modules/lyrics/lyric-file"
 
-import { decodeLegacyText } from "./tag-text"
+import { decodeLegacyText } from "./legacy-text"
 
 /** ffmpeg writes lyrics as TXXX:USLT or TXXX:lyrics-eng, and ID3v2.2 calls the frame ULT. */
 const LYRIC_TAG_ID_PATTERN = /^(?:TXXX:)?(?:US?LT|SYLT|©lyr|(?:UNSYNCED ?)?LYRICS(?:-.*)?)$/i

@@ -11,16 +11,15 @@ import type { ParsedLyricFile } from "@/modules/lyrics/lyric-file"
 import type { Track } from "@/modules/tracks/schema"
 import { createSeekTableTag } from "@/modules/tracks/seek-table"
 import { type FrameListener, scanFrames } from "@/modules/tracks/seek-table/frame-scanner"
+import { getFallbackTitle, normalizeTagText } from "@/modules/tracks/tags"
 import type { FileReader } from "@/services/file-store"
 import type { Services } from "@/services/services"
 
 import { getPlayableExtension } from "./audio-formats"
 import { findEmbeddedLyrics } from "./embedded-lyrics"
 import { AudioImportError } from "./import-error"
+import { decodeLegacyText } from "./legacy-text"
 import { parseMetadata } from "./parse-metadata"
-import { normalizeTagText } from "./tag-text"
-
-const FILE_EXTENSION_PATTERN = /\.[a-z][a-z0-9]{1,3}$/i
 
 export interface AudioInfo {
   extension: string
@@ -77,6 +76,10 @@ async function readContainerStream(
   return { extension, durationMs: duration * 1000, seekTableTag: null, metadata }
 }
 
+function decodeTag(text: string = ""): string {
+  return normalizeTagText(decodeLegacyText(text))
+}
+
 function getOrdinal(value: number = 0): number | undefined {
   return Number.isSafeInteger(value) && value > 0 ? value : undefined
 }
@@ -101,12 +104,9 @@ export async function readAudioInfo(
     // An ID3 picture can also be a link.
     cover: cover?.format.startsWith("image/") ? cover : undefined,
     tags: {
-      title:
-        normalizeTagText(common?.title || lyrics?.document.title) ||
-        normalizeTagText(fileName.replace(FILE_EXTENSION_PATTERN, "")) ||
-        fileName,
-      artist: normalizeTagText((common && getArtist(common)) || lyrics?.document.artist),
-      album: normalizeTagText(common?.album || lyrics?.document.album) || null,
+      title: decodeTag(common?.title || lyrics?.document.title) || getFallbackTitle(fileName),
+      artist: decodeTag((common && getArtist(common)) || lyrics?.document.artist),
+      album: decodeTag(common?.album || lyrics?.document.album) || null,
       discNumber: getOrdinal(common?.discNumber),
       trackNumber: getOrdinal(common?.trackNumber) ?? null,
     },

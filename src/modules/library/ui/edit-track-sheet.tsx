@@ -5,14 +5,13 @@ import { type TextInput, View } from "react-native"
 
 import { updateTrack } from "@/modules/tracks/actions"
 import type { Track } from "@/modules/tracks/schema"
+import { MAX_TAG_LENGTH } from "@/modules/tracks/tags"
 import { useServices } from "@/services/services"
 import { ActionButton } from "@/ui/action-button"
 import { Banner } from "@/ui/banner"
 import { Sheet } from "@/ui/sheet"
 import { dismissSheet } from "@/ui/sheet-store"
 import { TextField } from "@/ui/text-field"
-
-import { MAX_TAG_LENGTH } from "../add-music/tag-text"
 
 export function EditTrackSheet({ track }: { track: Track }): ReactElement {
   const { t } = useTranslation()

@@ -46,6 +46,22 @@ describe("title and artist tags", () => {
     expect(getTrack("kite")).toMatchObject({ title: "Red Kite", artist: "Mika", album: "Sky" })
   })
 
+  it("fill in a track whose file name has a dot but no extension", async () => {
+    const track = { title: "Vol. 2", artist: "", originalFileName: "Vol. 2" }
+
+    await importText(await createLibrary(track), TAGGED_TEXT)
+
+    expect(getTrack("kite").title).toBe("Red Kite")
+  })
+
+  it("are stored without line breaks", async () => {
+    const file = { si: [{ Key: "Artists", Value: "Mika\nRen" }], l: [{ tx: "red" }] }
+
+    await importText(await createLibrary({ artist: "" }), JSON.stringify(file))
+
+    expect(getTrack("kite").artist).toBe("Mika Ren")
+  })
+
   it("add only the artist to a track that has a title", async () => {
     await importText(await createLibrary({ title: "My title", artist: "" }), TAGGED_TEXT)
 
