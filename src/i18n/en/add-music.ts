@@ -7,7 +7,6 @@ export const addMusic = {
   progress: "Adding {{fileNumber, number}} of {{fileCount, number}}",
   cancelling: "Stopping…",
   busy: "Wait until the current songs are added",
-  pickerFailed: "Couldn’t open your files. Try again.",
   outcomes: {
     added_one: "{{count}} song added",
     added_other: "{{count, number}} songs added",

@@ -8,6 +8,7 @@ export const common = {
   retry: "Retry",
   save: "Save",
   saveFailed: "Couldn’t save. Check your free space and try again.",
+  pickerFailed: "Couldn’t open your files. Try again.",
   unknownArtist: "Unknown artist",
   editTiming: "Edit timing",
   findOnline: "Find online",

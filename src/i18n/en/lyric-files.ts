@@ -1,7 +1,6 @@
 export const lyricImport = {
   imported: "Lyrics imported",
   failed: "Lyrics not imported",
-  pickerFailed: "Couldn’t open your files. Try again.",
   lineCount_one: "{{count}} line",
   lineCount_other: "{{count}} lines",
   voiceCount_one: "{{count}} voice",

@@ -7,7 +7,6 @@ export const addMusic = {
   progress: "追加中 {{fileNumber, number}} / {{fileCount, number}}",
   cancelling: "中止しています…",
   busy: "曲の追加が終わるまでお待ちください",
-  pickerFailed: "ファイルを開けませんでした。もう一度お試しください。",
   outcomes: {
     added_other: "{{count, number}}曲を追加しました",
     relinked_other: "{{count, number}}曲を再リンクしました",

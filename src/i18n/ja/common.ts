@@ -8,6 +8,7 @@ export const common = {
   retry: "再試行",
   save: "保存",
   saveFailed: "保存できませんでした。空き容量を確認して、もう一度お試しください。",
+  pickerFailed: "ファイルを開けませんでした。もう一度お試しください。",
   unknownArtist: "不明なアーティスト",
   editTiming: "タイミングを編集",
   findOnline: "オンライン検索",

@@ -1,7 +1,6 @@
 export const lyricImport = {
   imported: "歌詞を読み込みました",
   failed: "歌詞を読み込めませんでした",
-  pickerFailed: "ファイルを開けませんでした。もう一度お試しください。",
   lineCount_other: "{{count}}行",
   voiceCount_other: "{{count}}パート",
   lineNumbers_other: "{{ranges}}行目",

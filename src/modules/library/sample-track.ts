@@ -5,7 +5,7 @@ import { listKeys, removeRecord } from "@/lib/record-storage"
 import { getLyricQueryKey } from "@/modules/lyrics/queries"
 import { writeLyric } from "@/modules/lyrics/repository"
 import { SAMPLE_LYRIC_ID } from "@/modules/lyrics/schema"
-import { createLyric } from "@/modules/lyrics/versions"
+import { createLyric, getActiveLyricFields } from "@/modules/lyrics/versions"
 import { saveTrack } from "@/modules/tracks/actions"
 import { AUDIO_DIRECTORY, COVER_DIRECTORY } from "@/modules/tracks/resources"
 import { getTrackDataKey, hasTrackRecord } from "@/modules/tracks/repository"
@@ -46,8 +46,9 @@ async function writeSampleRecords(
   const result = parseLyricFile(await readFileBytes(services.fileStore, lyricUri))
   if (!result.ok) throw new Error(`sample/lyrics.alrc is invalid: ${result.error.message}`)
 
-  const lyric = createLyric(SAMPLE_TRACK_ID, result.document, { source: "sample", format: "alrc" })
-  await writeLyric(services.storage, { ...lyric, id: SAMPLE_LYRIC_ID })
+  const origin = { source: "sample", format: "alrc" } as const
+  const lyric = createLyric(SAMPLE_TRACK_ID, result.document, origin, SAMPLE_LYRIC_ID)
+  await writeLyric(services.storage, lyric)
   await saveTrack(services, {
     ...sampleMetadata,
     id: SAMPLE_TRACK_ID,
@@ -58,8 +59,7 @@ async function writeSampleRecords(
     sourceHash: SAMPLE_TRACK_ID,
     isSample: true,
     syncOffsetMs: null,
-    activeLyricId: SAMPLE_LYRIC_ID,
-    lyricTiming: lyric.timing,
+    ...getActiveLyricFields(lyric),
     addedAt,
   })
 }

@@ -14,7 +14,7 @@ export async function pickTextFiles(
   try {
     return await filePicker.pickFiles({ type: "*/*", multiple, copyToCacheDirectory: false })
   } catch {
-    showErrorToast(i18n.t("lyricImport.pickerFailed"))
+    showErrorToast(i18n.t("common.pickerFailed"))
     return []
   }
 }

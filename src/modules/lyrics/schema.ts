@@ -37,5 +37,8 @@ export const getExternalLyricSchema = once(() =>
   )
 )
 
+/** A finer timing has a higher rank. */
+export const TIMING_RANKS: Record<Lyric["timing"], number> = { none: 0, line: 1, word: 2 }
+
 /** The id of the version that is bundled with the sample track. */
 export const SAMPLE_LYRIC_ID = "sample"

@@ -9,7 +9,7 @@ import { useSharedLyricsStore } from "./store"
 
 const handleSchema = z.string()
 
-/** The server does not know whom an account has hidden, so these records outlive a sign-out. */
+/** Hidden authors are not stored on the server, so these records are kept after a sign-out. */
 function getKeyPrefix({ anonId }: Session): string {
   return `hidden-author:${anonId}:`
 }

@@ -46,7 +46,7 @@ export async function pickAndAddMusic(services: Services, relinkTarget?: Track):
     })
     reportSummary(summary)
   } catch {
-    showErrorToast(i18n.t("addMusic.pickerFailed"))
+    showErrorToast(i18n.t("common.pickerFailed"))
   } finally {
     useImportStore.setState({ abortController: null, progress: null, isCancelling: false })
   }
@@ -58,7 +58,7 @@ export function cancelImport(): void {
   useImportStore.setState({ isCancelling: abortController !== null })
 }
 
-/** Cancels a running import and forgets its state, when the app stops. */
+/** Cancels a running import and resets its state when the app stops. */
 export function resetImport(): void {
   cancelImport()
   useImportStore.setState(useImportStore.getInitialState())

@@ -5,12 +5,12 @@ import { type IAudioMetadata, LyricsContentType, TimestampFormat } from "music-m
 import { z } from "zod"
 
 import type { ParsedLyricFile } from "@/modules/lyrics/lyric-file"
+import { TIMING_RANKS } from "@/modules/lyrics/schema"
 
 import { decodeLegacyText } from "./legacy-text"
 
 /** ffmpeg writes lyrics as TXXX:USLT or TXXX:lyrics-eng, and ID3v2.2 calls the frame ULT. */
 const LYRIC_TAG_ID_PATTERN = /^(?:TXXX:)?(?:US?LT|SYLT|©lyr|(?:UNSYNCED ?)?LYRICS(?:-.*)?)$/i
-const TIMING_RANKS = { none: 0, line: 1, word: 2 }
 const MIN_MPEG_1_SAMPLE_RATE_HZ = 32_000
 
 const textTagSchema = z.union([

@@ -3,6 +3,7 @@ import { matchLyricFilesToTracks, parseLyricFile } from "@utaori/lyrics/formats"
 import { sortBy } from "es-toolkit/array"
 
 import { type ImportErrorCode, importLyricFile, readLyricFile } from "@/modules/lyrics/lyric-file"
+import { TIMING_RANKS } from "@/modules/lyrics/schema"
 import type { TrackWriter } from "@/modules/tracks/actions"
 import type { Track } from "@/modules/tracks/schema"
 import type { PickedFile } from "@/services/file-picker"
@@ -30,8 +31,6 @@ export interface MatchRow {
   /** Null when `status` is "invalid". A parsed document would take several times the memory. */
   content: { bytes: Uint8Array; timing: LyricTiming; title?: string; artist?: string } | null
 }
-
-const TIMING_RANKS: Record<LyricTiming, number> = { none: 0, line: 1, word: 2 }
 
 export async function readMatchRow(services: Services, file: PickedFile): Promise<MatchRow> {
   const row = { uri: file.uri, fileName: file.name, trackId: null, content: null }

@@ -3,22 +3,20 @@ import ClockAlertIcon from "@hugeicons/core-free-icons/ClockAlertIcon"
 import HeadingIcon from "@hugeicons/core-free-icons/HeadingIcon"
 import TextAlignLeftIcon from "@hugeicons/core-free-icons/TextAlignLeftIcon"
 import Timer02Icon from "@hugeicons/core-free-icons/Timer02Icon"
-import { getLyricTiming } from "@utaori/lyrics"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { openEditor } from "@/lib/navigation"
 import { ActionButton } from "@/ui/action-button"
-import { Badge } from "@/ui/badge"
 import { Icon } from "@/ui/icon"
 import { Sheet } from "@/ui/sheet"
 import { dismissSheet, dismissSheetAndRun } from "@/ui/sheet-store"
 import { Text } from "@/ui/text"
-import { TimingChip } from "@/ui/timing-chip"
 
 import type { ParsedLyricFile } from "../lyric-file"
 import { formatLineRanges, groupWarnings, type WarningGroup } from "../warning-groups"
+import { LyricStats } from "./lyric-stats"
 
 const WARNING_ICONS = {
   line_reordered: ArrowDataTransferVerticalIcon,
@@ -62,18 +60,13 @@ export function ImportResultSheet({
   result,
 }: ImportResultSheetProps): ReactElement {
   const { t } = useTranslation()
-  const { lines } = result.document
-  const voiceCount = new Set(lines.map((line) => line.voice)).size
-
   return (
     <Sheet title={t("lyricImport.imported")}>
       <Text numberOfLines={1} ellipsizeMode="middle" className="text-sm text-muted">
         {fileName}
       </Text>
-      <View className="flex-row flex-wrap gap-2 border-b border-border pt-2 pb-4">
-        <TimingChip timing={getLyricTiming(lines)} />
-        <Badge label={t("lyricImport.lineCount", { count: lines.length })} />
-        <Badge label={t("lyricImport.voiceCount", { count: voiceCount })} />
+      <View className="border-b border-border pt-2 pb-4">
+        <LyricStats lines={result.document.lines} />
       </View>
       <View className="gap-4 py-5">
         {groupWarnings(result.warnings).map((group) => (

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import type { Session } from "@/modules/account/schema"
+import { LyricStats } from "@/modules/lyrics/ui/lyric-stats"
 import { useServices } from "@/services/services"
 import { Banner } from "@/ui/banner"
 import { Text } from "@/ui/text"
@@ -11,7 +12,6 @@ import { TextField } from "@/ui/text-field"
 
 import { type PublishFields, publishFieldsSchema, publishLyric } from "../publishing"
 import { useSheetRequest } from "../use-sheet-request"
-import { LyricStats } from "./lyric-stats"
 import { SubmitButtons } from "./submit-buttons"
 
 const FIELD_NAMES = ["title", "artist"] as const
