@@ -24,7 +24,7 @@ export const online = {
     },
     google: "Google でログイン",
     apple: "Appleでサインイン",
-    privacy: "保存するのは匿名IDのみ。メールは保存しません。",
+    privacy: "匿名IDのみ保存。メールアドレスは取得しません。",
     optional: "音楽の再生にアカウントは必要ありません。",
     cancelled: "ログインはキャンセルまたは拒否されました。変更はありません。",
     failed: "ログインできませんでした。しばらくしてからお試しください。",
@@ -65,7 +65,7 @@ export const online = {
     menu: "その他の操作",
     apply: "曲に適用",
     applied: "「{{title}}」に歌詞を追加しました",
-    earlierKept: "以前の歌詞もバージョンとして残っています。",
+    earlierKept: "以前の歌詞は「歌詞の履歴」に残っています。",
   },
   report: {
     title: "歌詞を報告",
