@@ -2,10 +2,13 @@ import { act, fireEvent, screen } from "@testing-library/react-native"
 import { renderRouter } from "expo-router/testing-library"
 import { Platform } from "react-native"
 
+import { stopApp } from "@/modules/bootstrap/use-running-app"
 import { writePosition, writeQueue } from "@/modules/playback/repository"
 import { ServicesContext } from "@/services/services"
 
 import { createTestServices } from "./test-services"
+
+afterEach(stopApp)
 
 export function createPhoneServices() {
   return createTestServices(Platform.OS)
@@ -16,9 +19,8 @@ export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs))
 }
 
-/** Launches the whole app. Calling it again with the same `services` simulates a restart. */
-export async function launchApp(services = createPhoneServices(), initialUrl = "/") {
-  if (!screen.isDetached) await screen.unmount()
+/** Mounts the screens without restarting the app, as a recreated Android activity does. */
+export async function mountScreens(services, initialUrl = "/") {
   // renderRouter discards pending fake timers, and Reanimated would wait for their frames forever.
   if ("clock" in setTimeout) await advanceTime(100)
   await renderRouter("./src/app", {
@@ -27,6 +29,13 @@ export async function launchApp(services = createPhoneServices(), initialUrl = "
   })
   await advanceTime(100)
   await advanceTime(100)
+}
+
+/** Launches the whole app. Calling it again with the same `services` simulates a restart. */
+export async function launchApp(services = createPhoneServices(), initialUrl = "/") {
+  if (!screen.isDetached) await screen.unmount()
+  await stopApp()
+  await mountScreens(services, initialUrl)
   return services
 }
 

@@ -10,6 +10,8 @@ import { ActionButton } from "@/ui/action-button"
 import { EmptyState } from "@/ui/empty-state"
 import { Text } from "@/ui/text"
 
+import { stopApp } from "../use-running-app"
+
 /** Replaces the root layout, with its providers, after a render error or a start-up failure. */
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => hideSplashScreen(), [])
@@ -22,7 +24,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
           title={i18n.t("app.errorTitle")}
           message={i18n.t("app.errorMessage")}
         >
-          <ActionButton label={i18n.t("app.restart")} onPress={retry} />
+          <ActionButton label={i18n.t("app.restart")} onPress={() => stopApp().then(retry)} />
         </EmptyState>
         <Text selectable numberOfLines={4} className="text-center text-xs text-muted">
           {error.message}

@@ -7,6 +7,7 @@ import {
   createPhoneServices,
   launchApp,
   launchPlayer,
+  mountScreens,
   press,
 } from "../../../../dev/testing/render-app"
 import { seedTrack } from "../../../../dev/testing/seed"
@@ -40,6 +41,16 @@ it("acceptance 12: the lock-screen controls pause and resume playback", async ()
   await advanceTime(1000)
   expect(playlist.isPlaying).toBe(true)
   expect(screen.getByRole("button", { name: "Pause" })).toBeOnTheScreen()
+})
+
+it("keeps playing when the screens are unmounted and mounted again", async () => {
+  await launchPlayer(services, ["a"])
+  await press("Play")
+
+  await screen.unmount()
+  await mountScreens(services)
+
+  expect(services.audioEngine.playlist.isPlaying).toBe(true)
 })
 
 it("seeks by 10 s for each screen-reader step", async () => {
