@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from "vitest"
 
 import { excludeFromBackup } from "../backup-exclusion"
-import { createNativeEqualizer, getEqualizerLatencyMs } from "../equalizer"
+import { createNativeEqualizer } from "../equalizer"
 import { decodePeaks } from "../waveform-decoder"
 
 const { platform, requireNativeModule } = vi.hoisted(() => ({
@@ -46,7 +46,7 @@ describe("the equalizer", () => {
     ({ os, gainDb, expectedMs }) => {
       platform.OS = os
 
-      expect(getEqualizerLatencyMs(FLAT_DB.with(0, gainDb))).toBe(expectedMs)
+      expect(createNativeEqualizer().getLatencyMs(FLAT_DB.with(0, gainDb))).toBe(expectedMs)
     }
   )
 })
