@@ -1,4 +1,5 @@
 import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon"
+import { useThemeColor } from "heroui-native/hooks"
 import { Switch } from "heroui-native/switch"
 import type { ReactElement } from "react"
 import { Pressable, View } from "react-native"
@@ -59,6 +60,7 @@ export function SwitchRow({
   onChange,
   ...labelProps
 }: RowLabelProps & { isChecked: boolean; onChange: (isChecked: boolean) => void }): ReactElement {
+  const [offColor, onColor] = useThemeColor(["separator", "accent"])
   return (
     <Pressable
       role="switch"
@@ -68,7 +70,10 @@ export function SwitchRow({
     >
       <RowLabel {...labelProps} />
       <View aria-hidden pointerEvents="none">
-        <Switch isSelected={isChecked} />
+        <Switch
+          isSelected={isChecked}
+          animation={{ backgroundColor: { value: [offColor, onColor] } }}
+        />
       </View>
     </Pressable>
   )

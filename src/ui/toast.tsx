@@ -1,9 +1,11 @@
 import { type ToastShowConfig, useToast } from "heroui-native/toast"
-import { useEffect } from "react"
+import { useEffect, useEffectEvent } from "react"
 import { AccessibilityInfo, Keyboard, Platform } from "react-native"
 import { createStore } from "zustand"
 
 import { i18n } from "@/i18n/i18n"
+
+import { useIsSheetOpen } from "./sheet-store"
 
 const lastToastStore = createStore<{ options: ToastShowConfig }>(() => ({ options: {} }))
 
@@ -52,5 +54,15 @@ export function reportFailure(
 export function ToastHost(): null {
   const { toast } = useToast()
   useEffect(() => lastToastStore.subscribe(({ options }) => toast.show(options)), [toast])
+
+  // A confirmation would cover the rows of a sheet that opens after it. An error stays.
+  const isSheetOpen = useIsSheetOpen()
+  const hideConfirmation = useEffectEvent(() => {
+    if (lastToastStore.getState().options.variant !== "danger") toast.hide()
+  })
+  useEffect(() => {
+    if (isSheetOpen) hideConfirmation()
+  }, [isSheetOpen])
+
   return null
 }

@@ -15,13 +15,13 @@ interface LineStyle {
   scale: number
 }
 
-export function getLineStyle({ line, spans }: LineRow, phase: RowPhase): LineStyle {
+export function getLineStyle({ line, spans }: LineRow, phase: RowPhase | "selected"): LineStyle {
   const voiceColor = VOICE_COLORS[line.voice]
   const tintedWhite = colord(voiceColor).lighten(0.13).toHex()
   const isWordTimed = spans.length > 0
   const textAlpha = isWordTimed ? UNSUNG_ALPHA : 1
 
-  if (phase === "untimed")
+  if (phase === "untimed" || phase === "selected")
     return { textColor: "#ffffff", captionColor: "#ffffffb3", opacity: 0.85, scale: 1 }
   if (phase === "active") {
     const textColor = isWordTimed ? setAlpha("#ffffff", textAlpha) : voiceColor

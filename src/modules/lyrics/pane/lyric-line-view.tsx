@@ -78,7 +78,10 @@ export const LyricLineView = memo(function LyricLineView({
     showTranslation && line.translation,
   ].filter(Boolean)
 
-  const { textColor, captionColor, opacity, scale } = getLineStyle(row, phase)
+  const { textColor, captionColor, opacity, scale } = getLineStyle(
+    row,
+    selectedRange ? "selected" : phase
+  )
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: withTiming(opacity, { duration: 200 }),
     transform: [{ scale: withSpring(scale) }],

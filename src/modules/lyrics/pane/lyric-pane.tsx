@@ -89,7 +89,7 @@ export function LyricPane({
       <LinearGradient colors={backgroundColors} style={StyleSheet.absoluteFill} />
       {isReady && (
         <FollowingScrollView
-          key={rows.length}
+          key={`${rows.length}:${focusedIndex < 0 ? "untimed" : "timed"}`}
           rowCount={rows.length}
           focusedIndex={focusedIndex}
           pinnedIndex={selectedIndex}
