@@ -4,6 +4,7 @@ body {
   overflow: hidden;
 }
 
+[tabindex="-1"]:focus,
 input:focus,
 textarea:focus {
   outline: none;

@@ -7,7 +7,7 @@ import { View } from "react-native"
 
 import type { Lyric } from "@/modules/lyrics/schema"
 import { useServices } from "@/services/services"
-import { ActionButton } from "@/ui/action-button"
+import { FormButtons } from "@/ui/form-buttons"
 import { Banner } from "@/ui/banner"
 import { Pill } from "@/ui/pill"
 import { SwitchRow } from "@/ui/settings-row"
@@ -116,20 +116,13 @@ export function CorrectionForm({
         </View>
       )}
       {saveMutation.isError && <Banner message={t("common.saveFailed")} />}
-      <View className="mt-1 flex-row gap-2">
-        <ActionButton
-          variant="tertiary"
-          label={t("common.cancel")}
-          className="flex-1"
-          onPress={onCancel}
-        />
-        <ActionButton
-          label={t("common.save")}
-          isPending={saveMutation.isPending}
-          className="flex-1"
-          onPress={submitReading}
-        />
-      </View>
+      <FormButtons
+        className="mt-1"
+        submitLabel={t("common.save")}
+        isPending={saveMutation.isPending}
+        onSubmit={submitReading}
+        onCancel={onCancel}
+      />
     </View>
   )
 }

@@ -7,7 +7,7 @@ import { updateTrack } from "@/modules/tracks/actions"
 import type { Track } from "@/modules/tracks/schema"
 import { MAX_TAG_LENGTH } from "@/modules/tracks/tags"
 import { useServices } from "@/services/services"
-import { ActionButton } from "@/ui/action-button"
+import { FormButtons } from "@/ui/form-buttons"
 import { Banner } from "@/ui/banner"
 import { Sheet } from "@/ui/sheet"
 import { dismissSheet } from "@/ui/sheet-store"
@@ -59,21 +59,13 @@ export function EditTrackSheet({ track }: { track: Track }): ReactElement {
           onSubmitEditing={saveChanges}
         />
         {mutation.isError && <Banner message={t("common.saveFailed")} />}
-        <View className="mt-1 flex-row gap-2">
-          <ActionButton
-            variant="tertiary"
-            label={t("common.cancel")}
-            className="flex-1"
-            onPress={dismissSheet}
-          />
-          <ActionButton
-            label={t("common.save")}
-            className="flex-1"
-            isDisabled={!hasTitle}
-            isPending={mutation.isPending}
-            onPress={saveChanges}
-          />
-        </View>
+        <FormButtons
+          className="mt-1"
+          submitLabel={t("common.save")}
+          isDisabled={!hasTitle}
+          isPending={mutation.isPending}
+          onSubmit={saveChanges}
+        />
       </View>
     </Sheet>
   )

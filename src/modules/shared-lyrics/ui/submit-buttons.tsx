@@ -1,11 +1,9 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { getFailureMessageKey, isRetryable } from "@/modules/account/request-error"
-import { ActionButton } from "@/ui/action-button"
+import { FormButtons } from "@/ui/form-buttons"
 import { Banner } from "@/ui/banner"
-import { dismissSheet } from "@/ui/sheet-store"
 
 import type { SheetRequest } from "../use-sheet-request"
 
@@ -27,16 +25,12 @@ export function SubmitButtons({
   return (
     <>
       {request.error && <Banner message={t(getFailureMessageKey(request.error))} />}
-      <View className="flex-row gap-2">
-        <ActionButton variant="tertiary" label={t("common.cancel")} onPress={dismissSheet} />
-        <ActionButton
-          className="flex-1"
-          label={request.error && isRetryable(request.error) ? t("common.retry") : label}
-          isPending={request.isPending}
-          isDisabled={isDisabled}
-          onPress={onSubmit}
-        />
-      </View>
+      <FormButtons
+        submitLabel={request.error && isRetryable(request.error) ? t("common.retry") : label}
+        isPending={request.isPending}
+        isDisabled={isDisabled}
+        onSubmit={onSubmit}
+      />
     </>
   )
 }
