@@ -49,6 +49,8 @@ export async function launchPlayer(services, trackIds, positionMs = 0) {
 
 /** Jest has no layout engine, so a view that waits for its size needs this event. */
 export async function fireLayout(element, { width = 390, height = 600 } = {}) {
+  // A list row is measured by the container that the list wraps around it.
+  if (!element.props.onLayout) return fireLayout(element.parent, { width, height })
   await fireEvent(element, "layout", { nativeEvent: { layout: { x: 0, y: 0, width, height } } })
 }
 
