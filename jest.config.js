@@ -40,5 +40,10 @@ function createProject(platform) {
   }
 }
 
-// With a cold cache, the first test of a worker transforms the whole app.
-module.exports = { testTimeout: 600_000, projects: ["ios", "android"].map(createProject) }
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  // With a cold cache, the first test of a worker transforms the whole app.
+  testTimeout: 600_000,
+  // Each test file loads the app again, so a worker is replaced once it has grown.
+  workerIdleMemoryLimit: "1.5GB",
+}
