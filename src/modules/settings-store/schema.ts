@@ -1,5 +1,7 @@
 import { z } from "zod"
 
+import { BAND_FREQUENCIES_HZ, MAX_GAIN_DB } from "../../../modules/equalizer/bands"
+
 export const SYNC_OFFSET_RANGE_MS = { min: -500, max: 500, step: 10 }
 export const SPEED_RANGE = { min: 0.5, max: 2, step: 0.05 }
 
@@ -19,7 +21,9 @@ export const settingsSchema = z.object({
   speed: z.number().min(SPEED_RANGE.min).max(SPEED_RANGE.max),
   repeatMode: z.enum(["off", "all", "one"]),
   isShuffleEnabled: z.boolean(),
-  equalizerBandsDb: z.array(z.number().min(-12).max(12)).length(10),
+  equalizerBandsDb: z
+    .array(z.number().min(-MAX_GAIN_DB).max(MAX_GAIN_DB))
+    .length(BAND_FREQUENCIES_HZ.length),
 })
 
 export type Settings = z.infer<typeof settingsSchema>
