@@ -1,16 +1,18 @@
 import CheckmarkCircle02Icon from "@hugeicons/core-free-icons/CheckmarkCircle02Icon"
 import Delete02Icon from "@hugeicons/core-free-icons/Delete02Icon"
-import GlobalSearchIcon from "@hugeicons/core-free-icons/GlobalSearchIcon"
 import Link01Icon from "@hugeicons/core-free-icons/Link01Icon"
 import PencilEdit02Icon from "@hugeicons/core-free-icons/PencilEdit02Icon"
 import ReloadIcon from "@hugeicons/core-free-icons/ReloadIcon"
-import Timer02Icon from "@hugeicons/core-free-icons/Timer02Icon"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { openEditor, openOnlineSearch } from "@/lib/navigation"
-import { ExportLyricsRow, ImportLyricsRow } from "@/modules/lyrics/ui/lyric-menu-rows"
+import {
+  EditTimingRow,
+  ExportLyricsRow,
+  FindOnlineRow,
+  ImportLyricsRow,
+} from "@/modules/lyrics/ui/lyric-menu-rows"
 import type { Track } from "@/modules/tracks/schema"
 import { TrackSheetHeader } from "@/modules/tracks/ui/track-sheet-header"
 import { useServices } from "@/services/services"
@@ -24,20 +26,11 @@ import { pickAndAddMusic } from "../add-music/actions"
 import { EditTrackSheet } from "./edit-track-sheet"
 
 function LyricRows({ track }: { track: Track }): ReactElement {
-  const { t } = useTranslation()
   return (
     <>
       <ImportLyricsRow track={track} />
-      <MenuRow
-        icon={Timer02Icon}
-        label={t("common.editTiming")}
-        onPress={() => openEditor(track.id)}
-      />
-      <MenuRow
-        icon={GlobalSearchIcon}
-        label={t("common.findOnline")}
-        onPress={() => openOnlineSearch(track.id)}
-      />
+      <EditTimingRow track={track} />
+      <FindOnlineRow track={track} />
     </>
   )
 }

@@ -1,9 +1,12 @@
 import FileExportIcon from "@hugeicons/core-free-icons/FileExportIcon"
 import FileImportIcon from "@hugeicons/core-free-icons/FileImportIcon"
 import Clock04Icon from "@hugeicons/core-free-icons/Clock04Icon"
+import GlobalSearchIcon from "@hugeicons/core-free-icons/GlobalSearchIcon"
+import Timer02Icon from "@hugeicons/core-free-icons/Timer02Icon"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
+import { openEditor, openOnlineSearch } from "@/lib/navigation"
 import type { Track } from "@/modules/tracks/schema"
 import { useServices } from "@/services/services"
 import { MenuRow } from "@/ui/menu-row"
@@ -14,6 +17,28 @@ import { pickAndImportLyrics } from "../import-lyrics"
 import { readLyric } from "../repository"
 import { showLyricVersions } from "../version-actions"
 import { ExportSheet } from "./export-sheet"
+
+export function EditTimingRow({ track }: { track: Track }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <MenuRow
+      icon={Timer02Icon}
+      label={t("common.editTiming")}
+      onPress={() => openEditor(track.id)}
+    />
+  )
+}
+
+export function FindOnlineRow({ track }: { track: Track }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <MenuRow
+      icon={GlobalSearchIcon}
+      label={t("common.findOnline")}
+      onPress={() => openOnlineSearch(track.id)}
+    />
+  )
+}
 
 export function ImportLyricsRow({ track }: { track: Track }): ReactElement {
   const { t } = useTranslation()

@@ -1,13 +1,12 @@
-import GlobalSearchIcon from "@hugeicons/core-free-icons/GlobalSearchIcon"
 import SlidersHorizontalIcon from "@hugeicons/core-free-icons/SlidersHorizontalIcon"
-import Timer02Icon from "@hugeicons/core-free-icons/Timer02Icon"
 import { router } from "expo-router"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
-import { openEditor, openOnlineSearch } from "@/lib/navigation"
 import {
+  EditTimingRow,
   ExportLyricsRow,
+  FindOnlineRow,
   ImportLyricsRow,
   LyricVersionsRow,
 } from "@/modules/lyrics/ui/lyric-menu-rows"
@@ -21,18 +20,10 @@ export function PlayerMenuSheet({ track }: { track: Track }): ReactElement {
   return (
     <Sheet>
       <TrackSheetHeader track={track} />
-      <MenuRow
-        icon={Timer02Icon}
-        label={t("common.editTiming")}
-        onPress={() => openEditor(track.id)}
-      />
+      <EditTimingRow track={track} />
       <ImportLyricsRow track={track} />
       <ExportLyricsRow track={track} />
-      <MenuRow
-        icon={GlobalSearchIcon}
-        label={t("common.findOnline")}
-        onPress={() => openOnlineSearch(track.id)}
-      />
+      <FindOnlineRow track={track} />
       <MenuRow
         icon={SlidersHorizontalIcon}
         label={t("syncOffset.title")}
